@@ -10,6 +10,7 @@ module.exports = defineConfig([
     {
         settings: { "import/resolver": { typescript: { project: "jsconfig.json" } } },
         rules: {
+            "import/no-named-as-default-member": "off",
             "import/no-cycle": ["error", { ignoreExternal: true }],
             "no-unused-vars": ["error", { ignoreRestSiblings: true }]
         }
