@@ -29,7 +29,11 @@ module.exports = defineConfig([
         rules: {
             "no-restricted-imports": [
                 "error",
-                { patterns: [{ regex: "^(?!\\./|@/utils/(time|numbers)$)", message: PURE }] }
+                {
+                    patterns: [
+                        { regex: "^(?!\\./|@/utils/(time|numbers)$)", message: PURE }
+                    ]
+                }
             ],
             "no-restricted-properties": [
                 "error",

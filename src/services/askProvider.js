@@ -21,7 +21,9 @@ export default async function askProvider(url, params) {
     } catch (error) {
         if (deadline.signal.aborted) throw new ServiceError("slow");
         const status = error.response?.status;
-        throw status >= 300 ? ServiceError.fromStatus(status) : new ServiceError("unreachable");
+        throw status >= 300
+            ? ServiceError.fromStatus(status)
+            : new ServiceError("unreachable");
     } finally {
         clearTimeout(timer);
     }
