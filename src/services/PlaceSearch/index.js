@@ -1,0 +1,11 @@
+import env from "@/env";
+
+import findBundled from "./findBundled";
+import findLocally from "./local";
+import findWithProvider from "./real";
+
+/** Every match as `{ name, region, country, lat, lon, timezone }`, bundled cities first. */
+const find = (query, options) =>
+    env.placesUrl ? findWithProvider(query, options) : findLocally(query, options);
+
+export default { find, findBundled };

@@ -1,0 +1,44 @@
+import * as v from "valibot";
+
+import { isKnownZone } from "@/utils/time";
+
+import ServiceError from "../ServiceError";
+
+const MAX_NAME_LENGTH = 100;
+
+// The provider leaves out whatever is empty or zero, even `results` and coordinates.
+const label = v.fallback(v.string(), "");
+const degrees = (limit) =>
+    v.optional(v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit)), 0);
+
+const Reply = v.pipe(
+    v.unknown(),
+    v.check((reply) => !Array.isArray(reply) && !reply?.error),
+    v.object({ results: v.optional(v.array(v.unknown()), []) })
+);
+
+const Town = v.pipe(
+    v.object({
+        name: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(MAX_NAME_LENGTH)),
+        feature_code: v.pipe(v.string(), v.startsWith("PPL")),
+        latitude: degrees(90),
+        longitude: degrees(180),
+        timezone: v.custom(isKnownZone),
+        admin1: label,
+        admin2: label,
+        country: label,
+        country_code: v.fallback(v.pipe(v.string(), v.length(2)), "")
+    }),
+    // No town lies at 0, 0: such a row has lost its position.
+    v.check(({ latitude, longitude }) => latitude !== 0 || longitude !== 0)
+);
+
+/** The usable towns in a search reply. A bad row costs only itself. */
+export default function readTowns(body) {
+    const reply = v.safeParse(Reply, body);
+    if (!reply.success) throw new ServiceError("unreadable");
+    return reply.output.results
+        .map((row) => v.safeParse(Town, row))
+        .filter((town) => town.success)
+        .map((town) => town.output);
+}
