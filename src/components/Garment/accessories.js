@@ -1,6 +1,4 @@
-import { WHITE, circle, line, seam, shape } from "./strokes";
-
-const FLEECE = "#fff6e6";
+import { FLEECE, WHITE, circle, line, seam, shape } from "./strokes";
 
 export const accessories = {
     scarf: [
@@ -21,16 +19,18 @@ export const accessories = {
     ],
     gloves: [
         shape(
-            "M8 30 H24 V39 L22 47 H10 L8 39Z M56 30 H40 V39 L42 47 H54 L56 39Z",
-            "#8fdcb4"
+            "M6.5 28 H22.5 L24 39 L22 46 H9 Q6 38 6.5 28Z M57.5 28 H41.5 L40 39 L42 46 H55 Q58 38 57.5 28Z",
+            "#7cc7f2"
         ),
         line(
-            "M8.5 33 L4.5 19 M13 31 L10.8 13.5 M18 31 L17.3 11 M22.5 32 L24 14 M23 41 L28.5 30 M55.5 33 L59.5 19 M51 31 L53.2 13.5 M46 31 L46.7 11 M41.5 32 L40 14 M41 41 L35.5 30",
-            "#8fdcb4",
-            5
+            "M8 31 L6 19.5 M12 29 L11 14.5 M16.5 29 V12.5 M21 30 L22 15.5 M22 40 L27.5 31 M56 31 L58 19.5 M52 29 L53 14.5 M47.5 29 V12.5 M43 30 L42 15.5 M42 40 L36.5 31",
+            "#7cc7f2",
+            6
         ),
-        shape("M9 47 H23 V55 H9Z M41 47 H55 V55 H41Z", FLEECE),
-        seam("M12 48 v6 M16 48 v6 M20 48 v6 M44 48 v6 M48 48 v6 M52 48 v6")
+        seam(
+            "M8.5 18 L9.7 27 M13.7 14 L14.2 26 M19.3 15 L18.8 26 M55.5 18 L54.3 27 M50.3 14 L49.8 26 M44.7 15 L45.2 26 M9.5 37 l3 -3 l3 3 l3 -3 l3 3 M54.5 37 l-3 -3 l-3 3 l-3 -3 l-3 3"
+        ),
+        line("M10.5 49 H20.5 M43.5 49 H53.5", FLEECE, 10)
     ],
     warmHat: [
         shape("M12 44 Q11 17 32 17 Q53 17 52 44Z", "#c3a6f5"),
@@ -57,12 +57,14 @@ export const accessories = {
     ],
     // Tilted, fringed and under a sun, so that it cannot pass for the umbrella.
     parasol: [
-        line("M33 23 L16 59", "#e0b47c", 3),
+        line("M33 16 L14 59", "#e0b47c", 3),
         shape(
-            "M6 19 Q21 16 33 21 Q45 27 52 41 Q47 45 43 39 Q37 42 33.5 35 Q27 38 23.5 30.5 Q17 33 14 26 Q7 27 6 19Z",
+            "M5 22 Q18 13 32 19 Q46 25 49 42 Q43 46 40 39.5 Q34 43 31 35.5 Q25 39 22 31.5 Q16 34 13.5 27 Q6 29 5 22Z",
             FLEECE
         ),
-        seam("M33 21 L14 26 M33 21 L23.5 30.5 M33 21 L33.5 35 M33 21 L43 39"),
+        seam(
+            "M32 19 Q21 19 13.5 27 M32 19 Q25 24 22 31.5 M32 19 Q33 27 31 35.5 M32 19 Q40 27 40 39.5"
+        ),
         shape(circle(51, 13, 4.5), "#ffd166"),
         line(
             "M51 2.5 v2 M51 21.5 v2 M40.5 13 h2 M59.5 13 h2 M43.5 5.5 l1.5 1.5 M57 19 l1.5 1.5 M58.5 5.5 l-1.5 1.5 M45 19 l-1.5 1.5",

@@ -1,4 +1,4 @@
-import { line, seam, shape } from "./strokes";
+import { FLEECE, line, seam, shape } from "./strokes";
 
 const LEGS = "M20 6 H44 L48 59 H36 L32 24 L28 59 H16Z";
 
@@ -24,6 +24,6 @@ export const bottoms = {
         seam(
             "M18 12 H46 M32 12 V24 M19 28 h7 v9 h-7z M45 28 h-7 v9 h7z M19 31 h7 M38 31 h7"
         ),
-        line("M19.5 7 H44.5 M17.5 56 H26.5 M37.5 56 H46.5", "#fff6e6", 6.5)
+        line("M19.5 7 H44.5 M17.5 56 H26.5 M37.5 56 H46.5", FLEECE, 6.5)
     ]
 };

@@ -1,4 +1,4 @@
-import { WHITE, buttons, line, seam, shape } from "./strokes";
+import { FLEECE, WHITE, buttons, line, seam, shape } from "./strokes";
 import { sleevedBody } from "./tops";
 
 const HOOD_LINING = "rgba(20,20,40,0.5)";
@@ -6,7 +6,7 @@ const HOOD_LINING = "rgba(20,20,40,0.5)";
 export const outerwear = {
     cardigan: [
         shape(sleevedBody(55), "#eab3a6"),
-        { d: "M25 7.2 Q32 12 39 7.2 L32 29Z", fill: "#fff6ee" },
+        { d: "M25 7.2 Q32 12 39 7.2 L32 29Z", fill: FLEECE },
         seam(
             `M25 8 L32 29 L39 8 M32 29 V55 M18 50 H46 M21 39 h6 v6 h-6z M38 39 h6 v6 h-6z ${buttons(34.6, [33, 39.5, 46])}`
         )
@@ -35,8 +35,8 @@ export const outerwear = {
             `M32 22 V61 M17 25 l1 -6 M47 25 l-1 -6 M18 49 h6 M40 49 h6 ${buttons(27, [29, 36, 43])} ${buttons(37, [29, 36, 43])}`
         ),
         line("M36 5 H28", "#d8cbb6", 5),
-        line("M25 6 Q17 12 32 21 Q47 12 39 6", "#fff6e6", 7),
-        line("M5.5 44.5 l6 1 M58.5 44.5 l-6 1", "#fff6e6", 5.5)
+        line("M25 6 Q17 12 32 21 Q47 12 39 6", FLEECE, 7),
+        line("M5.5 44.5 l6 1 M58.5 44.5 l-6 1", FLEECE, 5.5)
     ],
     paddedCoat: [
         shape(

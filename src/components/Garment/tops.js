@@ -1,4 +1,4 @@
-import { buttons, line, seam, shape } from "./strokes";
+import { FLEECE, buttons, line, seam, shape } from "./strokes";
 
 export const sleevedBody = (hem) =>
     `M25 8 L14 13 Q11 15 10 20 L5 47 L12 49 L18 26 V${hem} H46 V26 L52 49 L59 47 L54 20 Q53 15 50 13 L39 8 Q32 13 25 8Z`;
@@ -37,7 +37,7 @@ export const tops = {
         ),
         line(
             "M10.5 30.5 l4.5 1.2 M53.5 30.5 l-4.5 1.2 M23.5 33.5 H40.5 M24.5 59.5 H28 M36 59.5 H39.5",
-            "#fff1e0",
+            FLEECE,
             3.2
         ),
         seam(`M26 5 Q32 12 38 5 ${buttons(32, [12.5, 16.5, 20.5])}`)
