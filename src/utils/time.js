@@ -7,7 +7,7 @@ const DAY = 24 * HOUR;
 
 export const isKnownZone = (zone) => typeof zone === "string" && !!moment.tz.zone(zone);
 
-const twoDigits = (number) => String(number).padStart(2, "0");
+export const twoDigits = (number) => String(number).padStart(2, "0");
 
 /**
  * An instant as a zone's wall clock reads it: "2026-06-12T08:00+12:00". This runs for

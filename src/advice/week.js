@@ -1,0 +1,86 @@
+import { commonest, highest } from "@/utils/numbers";
+
+import { worstPrecipitation } from "./conditions";
+import { dayOf } from "./dayOverview";
+import { column, forecastDates, isWaking, summarizeDay } from "./days";
+import { allDayOutfit } from "./outfits";
+import { skyOfDay } from "./sky";
+import { mainItem, mainWeight } from "./wardrobe";
+
+const NOTABLE_FEEL = 3;
+
+const rowOf = (day) => {
+    const point = summarizeDay(day.date, day.hours);
+    // Rain that is over calls for no umbrella, so it draws no icon either.
+    const hoursOut = day.hoursLeft.filter(isWaking);
+    const isFar = (feels, air) => Math.abs(feels - air) >= NOTABLE_FEEL - 1e-9;
+    return {
+        ...point,
+        precipProb: highest(column(hoursOut, "precipProb")),
+        precipType: worstPrecipitation(hoursOut),
+        feelsDifferent:
+            isFar(point.feelsMinC, point.minC) || isFar(point.feelsMaxC, point.maxC),
+        sky: skyOfDay(day.hours, hoursOut),
+        outfit: allDayOutfit(day)
+    };
+};
+
+export const weekRows = (outlook, settings) =>
+    forecastDates(outlook.today).map((date) => rowOf(dayOf(outlook, date, settings)));
+
+const clothesTrend = (rows) => {
+    const items = rows.map((row) => mainItem(row.outfit));
+    const [first] = items;
+    const sides = items.map((item) => Math.sign(mainWeight(item) - mainWeight(first)));
+    const start = sides.findIndex((side, index) => side && side === sides[index + 1]);
+
+    if (start === -1) {
+        const usual = commonest(items);
+        const days = items.filter((item) => item === usual).length;
+        if (days === items.length) return { kind: "steady", item: usual };
+        return days > items.length / 2
+            ? { kind: "mostly", item: usual }
+            : { kind: "mixed" };
+    }
+
+    const after = sides.findIndex(
+        (side, index) => index > start && side !== sides[start]
+    );
+    const end = after === -1 ? rows.length : after;
+    const isEvenBefore = sides.slice(0, start).every((side) => side === 0);
+    return {
+        kind: "change",
+        item: first,
+        firstDate: rows[0].date,
+        lastEvenDate: isEvenBefore ? rows[start - 1].date : null,
+        laterItems: [...new Set(items.slice(start, end))],
+        laterDates: column(rows.slice(start, end), "date"),
+        lastsTheWeek: after === -1
+    };
+};
+
+const wetDays = (rows) => {
+    const wet = rows.filter((row) => row.precipType !== "none");
+    const types = new Set(column(wet, "precipType"));
+    if (!wet.length) {
+        const isKnown = (row) =>
+            row.precipProb !== null || row.sky.condition !== "unknown";
+        return rows.every(isKnown) ? { kind: "dry" } : null;
+    }
+    return {
+        kind: types.size === 1 ? wet[0].precipType : "wintry",
+        dates: column(wet, "date"),
+        isEveryDay: wet.length === rows.length
+    };
+};
+
+/** What holds for the rows that have a forecast; null when none has. */
+export const weekSummary = (allRows) => {
+    const rows = allRows.filter((row) => row.outfit);
+    if (!rows.length) return null;
+    return {
+        isWholeWeek: rows.length === allRows.length,
+        clothes: clothesTrend(rows),
+        wet: wetDays(rows)
+    };
+};

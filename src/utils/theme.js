@@ -1,0 +1,36 @@
+import { Platform } from "react-native";
+
+export const colors = {
+    text: "#ffffff",
+    muted: "#dfe5ee",
+    ink: "#16233c",
+    night: "#101a2e",
+    glass: "rgba(8, 16, 36, 0.34)",
+    track: "rgba(255, 255, 255, 0.2)",
+    sun: "#ffd166",
+    wet: "#b8e3ff",
+    cold: "#8fd3f4",
+    mild: "#b8e6b0",
+    warning: "#ffe0a3",
+    danger: "#ffc9c0"
+};
+
+export const uvColors = {
+    low: "#a5dd8f",
+    moderate: "#ffe27a",
+    high: "#ffb066",
+    veryHigh: "#ff9488",
+    extreme: "#d9b3ff",
+    unknown: "#dfe5ee"
+};
+
+// Roboto has no Korean, Japanese or Chinese. Phones fall back by themselves.
+const face = (name) => (Platform.OS === "web" ? `${name}, sans-serif` : name);
+
+export const fonts = {
+    light: face("Roboto-Light"),
+    regular: face("Roboto-Regular"),
+    medium: face("Roboto-Medium")
+};
+
+export const sizes = { touch: 44, gutter: 16, gap: 8, radius: 18, column: 480 };
