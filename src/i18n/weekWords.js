@@ -1,0 +1,49 @@
+import { capitalize } from "./wording";
+
+const daysOf = (words, dates, today) =>
+    words.list(
+        dates.map((date) => words.dayInSentence(date, today)),
+        "and"
+    );
+
+const clothesSentence = (words, { clothes, isWholeWeek }, today) => {
+    const { t } = words;
+    if (clothes.kind === "mixed") return t("week.mixed");
+
+    const weather = t(`week.weather.${clothes.item}`);
+    if (clothes.kind === "mostly") return t("week.mostly", { weather });
+    if (clothes.kind === "steady") {
+        return t(isWholeWeek ? "week.steady" : "week.steadyAsKnown", { weather });
+    }
+
+    const { firstDate, lastEvenDate, laterItems, laterDates, lastsTheWeek } = clothes;
+    const name = (date) => words.dayInSentence(date, today);
+    const wear = words.list(
+        laterItems.map((item) => t(`week.wear.${item}`)),
+        "or"
+    );
+    const values = { weather, wear, day: name(firstDate) };
+    if (!lastsTheWeek) {
+        return t("week.thenOn", { ...values, days: daysOf(words, laterDates, today) });
+    }
+    const from = name(laterDates[0]);
+    return lastEvenDate && lastEvenDate !== firstDate
+        ? t("week.untilThen", { ...values, day: name(lastEvenDate) })
+        : t("week.thenFrom", { ...values, from });
+};
+
+const wetSentence = (words, { wet, isWholeWeek }, today) => {
+    if (!wet) return null;
+    if (wet.kind === "dry") return words.t("week.dry");
+    const days =
+        isWholeWeek && wet.isEveryDay
+            ? words.t("week.everyDay")
+            : daysOf(words, wet.dates, today);
+    return words.t(`week.wet.${wet.kind}`, { days });
+};
+
+export const weekText = (words, summary, today) =>
+    [clothesSentence(words, summary, today), wetSentence(words, summary, today)]
+        .filter(Boolean)
+        .map(capitalize)
+        .join(words.t("list.sentenceSeparator"));
