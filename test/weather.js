@@ -1,0 +1,81 @@
+import { dayOf } from "@/advice/dayOverview";
+import { outlookAt } from "@/advice/outlook";
+import createWording from "@/i18n/wording";
+import hourPoint from "@/services/WeatherSource/hourPoint";
+import makeSnapshot from "@/services/WeatherSource/makeSnapshot";
+import { HOUR, addDays, dateOf, hourOf, instantAt, toLocalTime } from "@/utils/time";
+
+export const SEOUL = { name: "Seoul", lat: 37.57, lon: 126.98, timezone: "Asia/Seoul" };
+
+/** Sensitivity 0 and seasons off. */
+export const SETTINGS = {
+    language: "en",
+    unit: "C",
+    coldSensitivity: 0,
+    notifyEnabled: true,
+    notifyTime: "07:00",
+    alertsPollen: false,
+    alertsRain: false,
+    alertsTyphoon: false,
+    onboarded: true
+};
+
+export const FREE = { isPremium: false, productId: null, expiresAt: null };
+export const premiumUntil = (expiresAt) => ({
+    isPremium: true,
+    productId: "monthly",
+    expiresAt
+});
+
+const CALM = { feelsLikeC: 15, uv: 0, precipProb: 0, windKph: 0, code: 0 };
+
+/**
+ * Nine days from yesterday, fetched at `now` (ISO). `weather(hour, day)` gives what
+ * differs from a calm, dry 15 °C, or null for a missing hour; today is day 0.
+ */
+export const snapshotOf = (now, weather = () => ({}), place = SEOUL) => {
+    const { lat, lon, timezone } = place;
+    const at = Date.parse(now);
+    const today = dateOf(toLocalTime(at, timezone));
+    const start = instantAt(addDays(today, -1), "00:00", timezone);
+    const hourly = Array.from({ length: 9 * 24 }, (_, index) => {
+        const time = toLocalTime(start + index * HOUR, timezone);
+        const day = (Date.parse(dateOf(time)) - Date.parse(today)) / (24 * HOUR);
+        const own = weather(hourOf(time), day);
+        const readings = { ...CALM, ...own };
+        return own && hourPoint(time, { tempC: readings.feelsLikeC, ...readings });
+    }).filter(Boolean);
+    const current = hourly.findLast(({ time }) => Date.parse(time) <= at);
+    const source = { source: "provider", attribution: "Weather data by Open-Meteo.com" };
+    return makeSnapshot({ ...source, lat, lon, timezone, current, hourly }, at);
+};
+
+/** The day `offset` days from today, as advice sees it at `now`. */
+export const dayAt = (now, weather, { offset = 0, place, ...settings } = {}) => {
+    const outlook = outlookAt(snapshotOf(now, weather, place), Date.parse(now));
+    return dayOf(outlook, addDays(outlook.today, offset), { ...SETTINGS, ...settings });
+};
+
+/** A language other than English needs `loadLanguage` first. */
+export const wordingOf = (options) =>
+    createWording({
+        language: "en",
+        unit: "C",
+        uses24Hours: true,
+        phoneZone: "Asia/Seoul",
+        ...options
+    });
+
+/** What `planNotices` and `buildTimeline` start from. */
+export const sceneOf = (
+    snapshot,
+    { entitlement = FREE, phoneZone = "Asia/Seoul", ...own } = {}
+) => {
+    const settings = { ...SETTINGS, ...own };
+    const words = wordingOf({
+        language: settings.language,
+        unit: settings.unit,
+        phoneZone
+    });
+    return { snapshot, settings, entitlement, phoneZone, words, locationKey: "seoul" };
+};
