@@ -24,7 +24,7 @@ const NIGHT_EMOJI = { clear: "🌙", partlyCloudy: "☁️" };
 export const messageEntry = (at, { t }) => ({
     at,
     message: t("notice.openApp"),
-    shortMessage: t("glance.openShort"),
+    line: t("glance.openShort"),
     temperature: "",
     sky: "",
     emoji: "",
@@ -34,12 +34,12 @@ export const messageEntry = (at, { t }) => ({
     uv: "",
     uvColor: "",
     premiumLine: "",
-    stale: "",
-    sample: "",
+    mark: "",
     attribution: "",
     label: t("notice.openApp")
 });
 
+/** `mark` says that the weather is a sample or out of date; every surface draws it. */
 export const outfitEntry = (at, outlook, { snapshot, settings, entitlement, words }) => {
     const { t } = words;
     const { present } = outlook;
@@ -50,16 +50,23 @@ export const outfitEntry = (at, outlook, { snapshot, settings, entitlement, word
     const { condition, isDay } = skyOfHour(present);
     const uv = rateUv(present.uv);
     const isPremium = isPremiumAt(entitlement, at);
-    const stale = isStale(snapshot, at) ? t("glance.stale") : "";
-    const sample = snapshot.source === "sample" ? t("source.sample") : "";
+    const isSample = snapshot.source === "sample";
+    const source = t(`source.${snapshot.source}`);
+    const mark = words.series([
+        isSample && source,
+        isStale(snapshot, at) && t("glance.stale")
+    ]);
+    const main = shown(mainItem(outfit));
+    const temperature = words.temp(present.tempC);
 
     return {
         at,
         message: "",
-        shortMessage: "",
-        temperature: words.temp(present.tempC),
+        // One line is cut off early, so a mark takes the place of the item's name.
+        line: `${main.emoji} ${temperature} ${mark || main.item}`,
+        temperature,
         sky: (!isDay && NIGHT_EMOJI[condition]) || SKY_EMOJI[condition],
-        ...shown(mainItem(outfit)),
+        ...main,
         outfit: ids.map(shown),
         periods: (isPremium ? day.periods : []).map(({ name, feelsLikeC }) => ({
             name: t(`period.${name}`),
@@ -69,14 +76,8 @@ export const outfitEntry = (at, outlook, { snapshot, settings, entitlement, word
         uv: isPremium ? words.uvBadge(uv) : "",
         uvColor: isPremium ? uvColors[uv.band] : "",
         premiumLine: isPremium ? "" : t("glance.premium"),
-        stale,
-        sample,
-        attribution: t(`source.${snapshot.source}`),
-        label: words.series([
-            words.spokenTemp(present.tempC),
-            words.items(ids),
-            stale,
-            sample
-        ])
+        mark,
+        attribution: isSample ? "" : source,
+        label: words.series([words.spokenTemp(present.tempC), words.items(ids), mark])
     };
 };

@@ -1,0 +1,20 @@
+import { isRunningInExpoGo } from "expo";
+
+/**
+ * Hands the entries to each surface, whatever becomes of the others. Surfaces come as
+ * loaders because their native modules throw on import in Expo Go, which lacks them.
+ */
+export default async function showOnSurfaces(loaders, entries) {
+    if (isRunningInExpoGo()) return;
+    await Promise.all(
+        loaders.map(async (load) => {
+            try {
+                const { default: show } = await load();
+                await show(entries);
+            } catch (error) {
+                // The next foreground sends the timeline again.
+                console.warn("A widget or the watch missed the timeline.", error);
+            }
+        })
+    );
+}

@@ -1,0 +1,2 @@
+/** The web has neither widgets nor a watch. */
+export default async function showTimeline() {}
