@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
-const ES_MODULES = "immer|@reduxjs|redux|react-redux|reselect|axios|";
+const ES_MODULES = "immer|@reduxjs|redux|react-redux|reselect|axios|uuid|";
 
 const common = {
     moduleNameMapper: {

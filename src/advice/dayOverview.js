@@ -74,7 +74,7 @@ export const headerOfDay = (outlook, date) => {
         minC,
         feelsFromC: lowest(feels),
         feelsToC: highest(feels),
-        sky: skyOfDay(hours, outlook.hoursLeftOn(date).filter(isWaking)),
+        sky: skyOfDay(outlook, date),
         uv: rateUv(uvMax),
         change: isTomorrow
             ? changeBetween(mean(wakingFeels(outlook.today)), mean(feels))

@@ -1,13 +1,14 @@
 import { mean, peak, round } from "@/utils/numbers";
-import { hourOf } from "@/utils/time";
+import { dateOf, hourOf } from "@/utils/time";
 
 import { accessoriesFor } from "./accessories";
 import { effectiveTemp } from "./conditions";
+import { dayOf } from "./dayOverview";
 import { isWaking } from "./days";
 import { bandTip, weatherTip } from "./tips";
 import { clothesFor, itemFor, outerWeight, topTowards } from "./wardrobe";
 
-// Each function takes a `day`, as made by `dayOf`.
+// A `day` is what `dayOf` makes.
 
 const LEAVING_HOUR = 7;
 
@@ -53,10 +54,11 @@ export const nowOutfit = (day) => {
     return { ...withTip(outfit, day.hoursLeft, day), kind: "now" };
 };
 
-export const hourOutfit = (day, hour) => ({
-    ...withTip(dress(hour, [hour], day), [hour], day),
-    kind: "hour"
-});
+/** Today's strip runs into tomorrow, so an hour brings its own day. */
+export const hourOutfit = (outlook, hour, settings) => {
+    const day = dayOf(outlook, dateOf(hour.time), settings);
+    return { ...withTip(dress(hour, [hour], day), [hour], day), kind: "hour" };
+};
 
 const bringTip = (outfit, period, day) => {
     const later = day.periods

@@ -1,6 +1,7 @@
 import { commonest } from "@/utils/numbers";
 
 import { isThundery, worstPrecipitation } from "./conditions";
+import { isWaking } from "./days";
 
 const DRY_SKIES = {
     0: "clear",
@@ -26,8 +27,13 @@ export const skyOfHour = (hour) => ({
     isDay: hour.isDay
 });
 
-/** Wet if any of `hoursOut` is; otherwise the commonest sky of the day's daylight. */
-export const skyOfDay = (hours, hoursOut) => {
+/**
+ * Wet if a waking hour is, else the commonest sky of the day's daylight. Rain that is
+ * over calls for no umbrella, so it draws no icon either.
+ */
+export const skyOfDay = (outlook, date) => {
+    const hours = outlook.hoursOn(date);
+    const hoursOut = outlook.hoursLeftOn(date).filter(isWaking);
     const daylight = hours.filter((hour) => hour.isDay);
     const skies = (daylight.length ? daylight : hours).map(drySky);
     const dry = commonest(skies.filter((sky) => sky !== "unknown")) ?? "unknown";

@@ -83,3 +83,9 @@ export const mainWeight = (id) => [...TOPS, ...OUTERS].indexOf(id);
 
 export const garmentsOf = ({ outer, top, bottom }) =>
     [outer, top, bottom].filter(Boolean);
+
+/** All that the weather calls for; what only the season adds is left out. */
+export const itemsOf = (outfit) => [
+    ...garmentsOf(outfit),
+    ...outfit.accessories.map(({ id }) => id)
+];

@@ -11,7 +11,6 @@ const NOTABLE_FEEL = 3;
 
 const rowOf = (day) => {
     const point = summarizeDay(day.date, day.hours);
-    // Rain that is over calls for no umbrella, so it draws no icon either.
     const hoursOut = day.hoursLeft.filter(isWaking);
     const isFar = (feels, air) => Math.abs(feels - air) >= NOTABLE_FEEL - 1e-9;
     return {
@@ -20,7 +19,7 @@ const rowOf = (day) => {
         precipType: worstPrecipitation(hoursOut),
         feelsDifferent:
             isFar(point.feelsMinC, point.minC) || isFar(point.feelsMaxC, point.maxC),
-        sky: skyOfDay(day.hours, hoursOut),
+        sky: skyOfDay(day.outlook, day.date),
         outfit: allDayOutfit(day)
     };
 };

@@ -71,7 +71,3 @@ export const basisText = (words, { kind, basis, effTempC }) => {
         words.t(`basis.${basis.adjustment}`, { temp: words.temp(effTempC) });
     return [source, adjustment].filter(Boolean).join(" · ");
 };
-
-/** `against` is "yesterday" or "today". */
-export const comparisonText = (words, { trend, degrees }, against) =>
-    words.t(`header.${against}.${trend}`, { degrees: words.difference(degrees) });

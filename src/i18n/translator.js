@@ -1,5 +1,6 @@
 import "intl-pluralrules";
 
+import { lruMemoize } from "@reduxjs/toolkit";
 import { createInstance } from "i18next";
 
 import en from "./en";
@@ -18,10 +19,13 @@ i18next.init({
     interpolation: { escapeValue: false }
 });
 
+export const isLoaded = (code) => i18next.hasResourceBundle(code, "translation");
+
 export const loadLanguage = async (code) => {
-    if (i18next.hasResourceBundle(code, "translation")) return;
+    if (isLoaded(code)) return;
     const { default: texts } = await LANGUAGES[code].load();
     i18next.addResourceBundle(code, "translation", texts);
 };
 
-export const translatorFor = (code) => i18next.getFixedT(code);
+// One `t` for each language, so that a change of unit redraws no plain label.
+export const translatorFor = lruMemoize((code) => i18next.getFixedT(code));

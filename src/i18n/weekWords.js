@@ -1,3 +1,5 @@
+import { itemsOf } from "@/advice/wardrobe";
+
 import { capitalize } from "./wording";
 
 const daysOf = (words, dates, today) =>
@@ -47,3 +49,21 @@ export const weekText = (words, summary, today) =>
         .filter(Boolean)
         .map(capitalize)
         .join(words.t("list.sentenceSeparator"));
+
+/** A Forecast row in one stop, for a screen reader. */
+export const spokenRow = (words, row, today) => {
+    const { t, spokenTemp } = words;
+    const day = [words.dayName(row.date, today), words.date(row.date, "dayMonth")];
+    if (!row.outfit) return words.series([...day, t("weather.noForecast")]);
+    return words.series([
+        ...day,
+        t(`sky.${row.sky.condition}`),
+        row.precipProb !== null &&
+            t("weather.chance", { chance: words.percent(row.precipProb) }),
+        t("header.low", { temp: spokenTemp(row.minC) }),
+        t("header.high", { temp: spokenTemp(row.maxC) }),
+        row.feelsDifferent &&
+            t("header.feels", { range: words.spokenRange(row.feelsMinC, row.feelsMaxC) }),
+        words.items(itemsOf(row.outfit))
+    ]);
+};

@@ -3,12 +3,18 @@ import { ITEMS } from "@/advice/wardrobe";
 import { LANGUAGES } from "./languages";
 import numberWords from "./numberWords";
 import timeWords from "./timeWords";
-import { translatorFor } from "./translator";
+import { isLoaded, translatorFor } from "./translator";
 
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** Everything needed to word a fact for one user. The language must be loaded. */
-export default function createWording({ language, unit, uses24Hours, phoneZone }) {
+/** Everything needed to word a fact for one user. A language not loaded is English. */
+export default function createWording({
+    language: wanted,
+    unit,
+    uses24Hours,
+    phoneZone
+}) {
+    const language = isLoaded(wanted) ? wanted : "en";
     const t = translatorFor(language);
     const item = (id) => t(ITEMS[id].labelKey);
     const series = (parts) => parts.filter(Boolean).join(t("list.separator"));

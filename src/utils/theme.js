@@ -2,16 +2,19 @@ import { Platform } from "react-native";
 
 export const colors = {
     text: "#ffffff",
-    muted: "#dfe5ee",
+    muted: "#e4eaf3",
+    dimmed: "#c3ccdb",
+    idle: "#aab4c5",
     ink: "#16233c",
     night: "#101a2e",
     glass: "rgba(8, 16, 36, 0.34)",
     track: "rgba(255, 255, 255, 0.2)",
+    outline: "rgba(255, 255, 255, 0.55)",
     sun: "#ffd166",
     wet: "#b8e3ff",
     cold: "#8fd3f4",
     mild: "#b8e6b0",
-    warning: "#ffe0a3",
+    hot: "#ff9d6e",
     danger: "#ffc9c0"
 };
 
@@ -34,3 +37,7 @@ export const fonts = {
 };
 
 export const sizes = { touch: 44, gutter: 16, gap: 8, radius: 18, column: 480 };
+
+/** Phones scale points by the user's text size; browsers do so only for rem. */
+export const textSize = (points) =>
+    Platform.OS === "web" ? `${points / 16}rem` : points;

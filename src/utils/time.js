@@ -7,6 +7,12 @@ const DAY = 24 * HOUR;
 
 export const isKnownZone = (zone) => typeof zone === "string" && !!moment.tz.zone(zone);
 
+/** Some zone that is `minutesWest` of UTC at `instant`. */
+export const zoneWithOffset = (minutesWest, instant) =>
+    moment.tz
+        .names()
+        .find((name) => moment.tz.zone(name).utcOffset(instant) === minutesWest) ?? "UTC";
+
 export const twoDigits = (number) => String(number).padStart(2, "0");
 
 /**

@@ -1,22 +1,10 @@
 import { memo } from "react";
-import Svg, { Path } from "react-native-svg";
 
+import Drawing from "./Drawing";
 import drawings from "./drawings";
 
-/** An item's drawing. Screen readers skip it, since the text beside it names the item. */
 const Garment = ({ id, size }) => (
-    <Svg
-        width={size}
-        height={size}
-        viewBox="0 0 64 64"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        aria-hidden
-    >
-        {drawings[id].map((layer, index) => (
-            <Path key={index} {...layer} />
-        ))}
-    </Svg>
+    <Drawing layers={drawings[id]} width={size} height={size} viewBox="0 0 64 64" />
 );
 
 export default memo(Garment);

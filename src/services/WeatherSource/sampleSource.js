@@ -36,6 +36,7 @@ export default {
         return makeSnapshot(
             {
                 source: "sample",
+                week,
                 attribution: "Sample weather",
                 lat,
                 lon,

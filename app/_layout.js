@@ -1,0 +1,2 @@
+export { default } from "@/components/App/Root";
+export { default as ErrorBoundary } from "@/components/App/Crash";

@@ -1,0 +1,4 @@
+import Opening from "@/components/App/Opening";
+import afterOnboarding from "@/components/App/afterOnboarding";
+
+export default afterOnboarding(Opening);

@@ -1,0 +1,4 @@
+import afterOnboarding from "@/components/App/afterOnboarding";
+import Premium from "@/components/Premium/Premium";
+
+export default afterOnboarding(Premium);

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover"
+        />
+        <title>%WEB_TITLE%</title>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+                margin: 0;
+            }
+            body {
+                overflow: hidden;
+                background: #101a2e;
+                color-scheme: dark;
+            }
+            #root {
+                display: flex;
+            }
+            :focus-visible {
+                outline: 2px solid #ffd166;
+                outline-offset: -2px;
+            }
+        </style>
+    </head>
+    <body>
+        <noscript>This app needs JavaScript.</noscript>
+        <div id="root"></div>
+    </body>
+</html>

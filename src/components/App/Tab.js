@@ -1,0 +1,32 @@
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+
+import Icon from "@/components/Common/Icon";
+import Label from "@/components/Common/Label";
+import Touchable from "@/components/Common/Touchable";
+import { openTab } from "@/utils/links";
+import { colors } from "@/utils/theme";
+
+const Tab = ({ name, icon, title, isActive }) => {
+    const color = isActive ? colors.text : colors.idle;
+    return (
+        <Touchable
+            role="tab"
+            aria-selected={isActive}
+            testID={`tab-${name}`}
+            onPress={() => openTab(`/${name}`)}
+            style={styles.tab}
+        >
+            <Icon name={icon} size={21} color={isActive ? colors.sun : color} />
+            <Label kind="small" style={{ color }} maxFontSizeMultiplier={1.3}>
+                {title}
+            </Label>
+        </Touchable>
+    );
+};
+
+const styles = StyleSheet.create({
+    tab: { flexGrow: 1, minWidth: "24%", minHeight: 54, alignItems: "center", gap: 3 }
+});
+
+export default memo(Tab);

@@ -1,0 +1,16 @@
+import { StyleSheet } from "react-native";
+
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+const IconButton = ({ icon, label, size, ...props }) => (
+    <Touchable aria-label={label} style={styles.button} {...props}>
+        <Icon name={icon} size={size} />
+    </Touchable>
+);
+
+const styles = StyleSheet.create({
+    button: { alignItems: "center" }
+});
+
+export default IconButton;

@@ -1,0 +1,31 @@
+import { Pressable, StyleSheet } from "react-native";
+
+import { sizes } from "@/utils/theme";
+
+const NEEDS_SPACE_KEY = ["switch", "radio", "tab"];
+
+/** Anything that can be tapped: thumb-sized, and dimmed while it is pressed. */
+const Touchable = ({ role = "button", style, onPress, ...props }) => {
+    // On the web, only buttons answer the space bar by themselves.
+    const onKeyDown = (event) => {
+        if (event.key !== " ") return;
+        event.preventDefault();
+        onPress();
+    };
+    return (
+        <Pressable
+            role={role}
+            onPress={onPress}
+            onKeyDown={NEEDS_SPACE_KEY.includes(role) ? onKeyDown : undefined}
+            style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+            {...props}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    target: { minWidth: sizes.touch, minHeight: sizes.touch, justifyContent: "center" },
+    pressed: { opacity: 0.6 }
+});
+
+export default Touchable;

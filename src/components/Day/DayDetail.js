@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+
+import { forecastDates } from "@/advice/days";
+import Button from "@/components/Common/Button";
+import Message from "@/components/Common/Message";
+import useOutlook from "@/hooks/useOutlook";
+import { useT } from "@/hooks/useWording";
+import { openTab } from "@/utils/links";
+
+import DayPage from "./DayPage";
+
+const toForecast = () => openTab("/forecast");
+
+const DayDetail = () => {
+    const t = useT();
+    const { date } = useLocalSearchParams();
+    const outlook = useOutlook();
+    const [choice, setChoice] = useState(null);
+
+    if (outlook && !forecastDates(outlook.today).includes(date)) {
+        return (
+            <Message icon="calendar" level={1} title={t("weather.outsideForecast")}>
+                <Button title={t("weather.toForecast")} onPress={toForecast} />
+            </Message>
+        );
+    }
+    return (
+        <DayPage
+            outlook={outlook}
+            date={date}
+            first="day"
+            isDetail
+            choice={choice}
+            onChoose={setChoice}
+            onBack={toForecast}
+        />
+    );
+};
+
+export default DayDetail;

@@ -1,0 +1,23 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PERIODS } from "@/advice/days";
+import { periodOutfit } from "@/advice/outfits";
+import layout from "@/components/Common/layout";
+import useIsCramped from "@/hooks/useIsCramped";
+
+import PeriodColumn from "./PeriodColumn";
+
+const PeriodColumns = ({ day }) => (
+    <View style={[layout.stack, !useIsCramped() && styles.abreast]}>
+        {PERIODS.map(({ name }) => (
+            <PeriodColumn key={name} name={name} outfit={periodOutfit(day, name)} />
+        ))}
+    </View>
+);
+
+const styles = StyleSheet.create({
+    abreast: { flexDirection: "row" }
+});
+
+export default memo(PeriodColumns);

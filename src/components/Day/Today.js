@@ -1,0 +1,5 @@
+import DayTab from "./DayTab";
+
+const Today = () => <DayTab route="/today" daysAhead={0} />;
+
+export default Today;

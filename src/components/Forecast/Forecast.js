@@ -1,0 +1,23 @@
+import { forecastDates } from "@/advice/days";
+import WeatherPage from "@/components/Weather/WeatherPage";
+import useOutlook from "@/hooks/useOutlook";
+import { useWording } from "@/hooks/useWording";
+
+import Week from "./Week";
+
+const Forecast = () => {
+    const words = useWording();
+    const outlook = useOutlook();
+    const span = (today) =>
+        words.t("range.dash", {
+            from: words.date(today, "dayMonth"),
+            to: words.date(forecastDates(today).at(-1), "dayMonth")
+        });
+    return (
+        <WeatherPage dates={outlook && span(outlook.today)}>
+            {outlook && <Week outlook={outlook} />}
+        </WeatherPage>
+    );
+};
+
+export default Forecast;

@@ -1,0 +1,40 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet, View } from "react-native";
+
+import { colors } from "@/utils/theme";
+
+const colorOf = (celsius) => {
+    if (celsius < 12) return colors.cold;
+    if (celsius < 20) return colors.mild;
+    return celsius < 30 ? colors.sun : colors.hot;
+};
+
+/** A day's span on the week's `scale`. */
+const RangeBar = ({ minC, maxC, scale }) => (
+    <View style={styles.track}>
+        <View style={{ flexGrow: minC - scale.minC }} />
+        <LinearGradient
+            colors={[colorOf(minC), colorOf(maxC)]}
+            start={[0, 0.5]}
+            end={[1, 0.5]}
+            style={[styles.span, { flexGrow: maxC - minC }]}
+        />
+        <View style={{ flexGrow: scale.maxC - maxC }} />
+    </View>
+);
+
+const THICKNESS = 6;
+
+const styles = StyleSheet.create({
+    track: {
+        flex: 1,
+        flexDirection: "row",
+        minWidth: 24,
+        height: THICKNESS,
+        borderRadius: THICKNESS,
+        backgroundColor: colors.track
+    },
+    span: { minWidth: THICKNESS, borderRadius: THICKNESS }
+});
+
+export default RangeBar;

@@ -1,0 +1,68 @@
+import { useEffect } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import Label from "@/components/Common/Label";
+import Page from "@/components/Common/Page";
+import Section from "@/components/Common/Section";
+import { useT } from "@/hooks/useWording";
+import { checkLocationPermission } from "@/state/device/thunks";
+import { addPlace, choosePlace } from "@/state/places/thunks";
+import { selectActiveKey } from "@/state/selectors";
+import { goBack } from "@/utils/links";
+
+import CurrentLocationRow from "./CurrentLocationRow";
+import PlaceRow from "./PlaceRow";
+import PlaceSearchBox from "./PlaceSearchBox";
+
+const leave = () => goBack("/today");
+
+const Locations = () => {
+    const t = useT();
+    const dispatch = useDispatch();
+    const places = useSelector((state) => state.places);
+    const activeKey = useSelector(selectActiveKey);
+    const isDenied = useSelector((state) => state.device.locationPermission === "denied");
+
+    useEffect(() => {
+        dispatch(checkLocationPermission());
+    }, [dispatch]);
+
+    const add = (result) => {
+        const isAdded = dispatch(addPlace(result));
+        // Whoever had no place came here only to get one.
+        if (isAdded && activeKey === null) leave();
+        return isAdded;
+    };
+    const choose = (id) => {
+        dispatch(choosePlace(id));
+        leave();
+    };
+
+    return (
+        <Page title={t("places.title")} onBack={leave}>
+            <PlaceSearchBox onPick={add} />
+            <Section title={t("places.saved")}>
+                <CurrentLocationRow
+                    testID="current-location"
+                    title={t("places.current")}
+                    isHidden={isDenied}
+                    onChosen={leave}
+                />
+                {places.map((place) => (
+                    <PlaceRow
+                        key={place.id}
+                        place={place}
+                        isActive={place.id === activeKey}
+                        hasNamesake={places.some(
+                            (other) => other !== place && other.name === place.name
+                        )}
+                        onChoose={() => choose(place.id)}
+                    />
+                ))}
+                {places.length === 0 && <Label kind="note">{t("places.none")}</Label>}
+            </Section>
+        </Page>
+    );
+};
+
+export default Locations;

@@ -1,0 +1,43 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import Label from "@/components/Common/Label";
+import Touchable from "@/components/Common/Touchable";
+import layout from "@/components/Common/layout";
+import Garment from "@/components/Garment/Garment";
+import { useT } from "@/hooks/useWording";
+import { settingsChanged } from "@/state/settings/slice";
+import { colors } from "@/utils/theme";
+
+const SeasonBanner = ({ season: { id, toggle, items } }) => {
+    const t = useT();
+    const dispatch = useDispatch();
+    const name = t(`season.banner.${id}`);
+    return (
+        <View testID={`season-${id}`} style={[layout.glass, layout.row, styles.banner]}>
+            <Garment id={items.at(-1)} size={24} />
+            <Label kind="control" style={layout.fill}>
+                {name}
+            </Label>
+            <Touchable
+                aria-label={`${t("season.turnOff")}: ${name}`}
+                onPress={() => dispatch(settingsChanged({ [toggle]: false }))}
+                style={styles.turnOff}
+            >
+                <Label kind="control" style={styles.action}>
+                    {t("season.turnOff")}
+                </Label>
+            </Touchable>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    banner: { paddingLeft: 14 },
+    // Thumb-sized, on a line that is slimmer.
+    turnOff: { marginVertical: -4, paddingHorizontal: 14, maxWidth: "55%" },
+    action: { color: colors.sun }
+});
+
+export default memo(SeasonBanner);

@@ -1,0 +1,44 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useEffect, useState } from "react";
+import { AccessibilityInfo, Animated, StyleSheet } from "react-native";
+import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
+
+import { FADE_MS, GLOW, SKIES } from "./skies";
+
+const SkyLayer = ({ name, fadesIn }) => {
+    const { stops, glow } = SKIES[name];
+    const [opacity] = useState(() => new Animated.Value(fadesIn ? 0 : 1));
+
+    useEffect(() => {
+        if (!fadesIn) return;
+        AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+            const duration = isReduced ? 0 : FADE_MS;
+            Animated.timing(opacity, {
+                toValue: 1,
+                duration,
+                useNativeDriver: true
+            }).start();
+        });
+    }, [fadesIn, opacity]);
+
+    return (
+        <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
+            <LinearGradient colors={stops} style={StyleSheet.absoluteFill} />
+            <Svg style={StyleSheet.absoluteFill}>
+                <Defs>
+                    <RadialGradient id="glow">
+                        <Stop
+                            offset="0.15"
+                            stopColor={glow.color}
+                            stopOpacity={glow.opacity}
+                        />
+                        <Stop offset="1" stopColor={glow.color} stopOpacity={0} />
+                    </RadialGradient>
+                </Defs>
+                <Circle cx={GLOW.x} cy={GLOW.y} r={GLOW.radius} fill="url(#glow)" />
+            </Svg>
+        </Animated.View>
+    );
+};
+
+export default SkyLayer;

@@ -1,0 +1,78 @@
+import { useEffect, useMemo, useState } from "react";
+import { useSelector } from "react-redux";
+
+import env from "@/env";
+
+// The provider is asked once the typing pauses; the bundled cities answer every key.
+const TYPING_PAUSE = 300;
+
+const loadSearch = () =>
+    import("@/services/PlaceSearch").then(
+        (module) => module.default,
+        () => Promise.reject({ kind: "unreachable" })
+    );
+
+const bundledFor = (search, query, language) => {
+    try {
+        return { results: search?.findBundled(query, { language }) ?? [] };
+    } catch (failure) {
+        return { results: [], failure };
+    }
+};
+
+/** `{ results, failure, isSearching, retry }` for what is typed so far. */
+export default function usePlaceSearch(typed) {
+    const language = useSelector((state) => state.settings.language);
+    const outcome = useSelector((state) => state.settings.sampleSearch);
+    const isCutOff = useSelector(
+        (state) => Boolean(env.placesUrl) && !state.device.isOnline
+    );
+    const [search, setSearch] = useState(null);
+    const [attempt, setAttempt] = useState(0);
+    const [answer, setAnswer] = useState(null);
+
+    const query = typed.trim();
+    const request = useMemo(
+        () => ({ query, language, outcome, isCutOff, attempt }),
+        [query, language, outcome, isCutOff, attempt]
+    );
+
+    useEffect(() => {
+        // A failure here is met again, and shown, by the search below.
+        loadSearch().then(setSearch, () => {});
+    }, [attempt]);
+
+    useEffect(() => {
+        if (!request.query || request.isCutOff) return;
+        let isLatest = true;
+        const settle = (reply) => isLatest && setAnswer({ request, ...reply });
+        const timer = setTimeout(
+            () =>
+                loadSearch()
+                    .then((service) => service.find(request.query, request))
+                    .then(
+                        (results) => settle({ results }),
+                        (failure) => settle({ failure })
+                    ),
+            TYPING_PAUSE
+        );
+        return () => {
+            isLatest = false;
+            clearTimeout(timer);
+        };
+    }, [request]);
+
+    const bundled = useMemo(
+        () => bundledFor(search, query, language),
+        [search, query, language]
+    );
+    const reply = answer?.request === request ? answer : null;
+    const offline = query && isCutOff ? { kind: "offline" } : null;
+    const failure = bundled.failure ?? offline ?? reply?.failure;
+    return {
+        results: reply?.results ?? bundled.results,
+        failure,
+        isSearching: Boolean(query) && !reply && !failure,
+        retry: () => setAttempt(attempt + 1)
+    };
+}

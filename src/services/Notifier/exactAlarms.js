@@ -1,0 +1,2 @@
+// Only Android needs leave to deliver on the minute.
+export default null;

@@ -1,0 +1,69 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+const CHANNEL = "morning";
+
+const nameChannel = (name) =>
+    Platform.OS === "android" &&
+    Notifications.setNotificationChannelAsync(CHANNEL, {
+        name,
+        importance: Notifications.AndroidImportance.DEFAULT
+    });
+
+export default {
+    /** "granted", "denied" or "undetermined". With `ask`, the system's dialog is shown. */
+    async permission({ ask = false, channelName } = {}) {
+        // Android 13 shows its dialog only to an app that has a channel.
+        if (ask) await nameChannel(channelName);
+        const { status, canAskAgain } = ask
+            ? await Notifications.requestPermissionsAsync()
+            : await Notifications.getPermissionsAsync();
+        if (status === "granted") return status;
+        // Android reports "denied" before it has ever asked, so that alone is no refusal.
+        return ask || !canAskAgain ? "denied" : "undetermined";
+    },
+
+    async scheduled() {
+        const requests = await Notifications.getAllScheduledNotificationsAsync();
+        return requests.map(({ identifier, content }) => ({
+            id: identifier,
+            title: content.title,
+            body: content.body,
+            ...content.data
+        }));
+    },
+
+    /** Replaces the notice that has the same id. */
+    async schedule({ id, fireAt, title, body, locationKey, channelName }) {
+        await nameChannel(channelName);
+        await Notifications.scheduleNotificationAsync({
+            identifier: id,
+            // iOS hands a dated trigger back as an interval, so the date rides along.
+            content: { title, body, data: { fireAt, locationKey } },
+            trigger: { type: "date", date: new Date(fireAt), channelId: CHANNEL }
+        });
+    },
+
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+    /** `onTap` also hears of the tap that launched the app. */
+    listen({ onTap }) {
+        // Without a handler, one that fires while the app is open is not shown.
+        Notifications.setNotificationHandler({
+            handleNotification: async () => ({
+                shouldShowBanner: true,
+                shouldShowList: true,
+                shouldPlaySound: false,
+                shouldSetBadge: false
+            })
+        });
+        const tapped = () => {
+            Notifications.clearLastNotificationResponse();
+            onTap();
+        };
+        if (Notifications.getLastNotificationResponse()) tapped();
+        const subscription =
+            Notifications.addNotificationResponseReceivedListener(tapped);
+        return () => subscription.remove();
+    }
+};

@@ -1,0 +1,4 @@
+import createLocalNotifier from "./localNotifier";
+
+// A browser cannot schedule a notification.
+export default createLocalNotifier();

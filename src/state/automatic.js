@@ -1,0 +1,2 @@
+/** Marks a change that the user did not make: it must not replace an unread record. */
+export const automatic = (action) => ({ ...action, meta: { isAutomatic: true } });

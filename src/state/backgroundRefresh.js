@@ -1,0 +1,30 @@
+import { checkDevice } from "./device/thunks";
+import { checkExpiry } from "./entitlement/thunks";
+import { selectRequest } from "./selectors";
+import { whenLoaded } from "./store";
+import { attendToPlace, refreshIfDue } from "./weather/thunks";
+
+// The app may have left a request running as it went to the background.
+const requestEnded = (store) =>
+    new Promise((resolve) => {
+        const check = () => {
+            if (selectRequest(store.getState()).pendingId) return;
+            unsubscribe();
+            resolve();
+        };
+        const unsubscribe = store.subscribe(check);
+        check();
+    });
+
+/** Ends when the writes, notices, widgets and watch are done. False if storage failed. */
+export default async function refreshInBackground() {
+    const { store, isIntact, save, publish } = await whenLoaded();
+    if (!isIntact) return false;
+
+    await Promise.all([store.dispatch(checkDevice()), store.dispatch(checkExpiry())]);
+    await store.dispatch(attendToPlace());
+    await store.dispatch(refreshIfDue());
+    await requestEnded(store);
+    await Promise.all([save(), publish()]);
+    return true;
+}

@@ -1,0 +1,82 @@
+import { onResume, onTick } from "@/utils/appEvents";
+import { onConnectionChange } from "@/utils/connection";
+
+import { deviceChanged } from "./device/slice";
+import { checkClock, checkDevice, locate } from "./device/thunks";
+import { checkExpiry } from "./entitlement/thunks";
+import { CURRENT } from "./places/slice";
+import { selectActiveKey } from "./selectors";
+import { keepOnlySnapshots } from "./storage/snapshots";
+import { refreshDueAt } from "./weather/refreshTimes";
+import { attendToPlace, refreshIfDue } from "./weather/thunks";
+
+/** Keeps the store in step with the phone and the weather while the app is open. */
+export default function keepCurrent({ store, unread, save, publishSoon }) {
+    const { dispatch, getState } = store;
+    let timer;
+    let key;
+    let checks = 0;
+
+    // No request is made until the phone has said whether it is online, and where.
+    const armRefresh = () => {
+        clearTimeout(timer);
+        const wait = checks
+            ? Infinity
+            : refreshDueAt(getState(), Date.now()) - Date.now();
+        if (wait < Infinity)
+            timer = setTimeout(() => dispatch(refreshIfDue()), Math.max(0, wait));
+    };
+
+    const attend = () => {
+        key = selectActiveKey(getState());
+        if (key === CURRENT) dispatch(locate());
+        dispatch(attendToPlace());
+    };
+
+    const wake = async () => {
+        checks += 1;
+        armRefresh();
+        await Promise.all([dispatch(checkDevice()), dispatch(checkExpiry())]);
+        attend();
+        checks -= 1;
+        armRefresh();
+        publishSoon();
+        save();
+    };
+
+    const followStore = () => {
+        armRefresh();
+        // After this dispatch has ended, so that each action is saved as itself.
+        Promise.resolve().then(() => {
+            if (!checks && selectActiveKey(getState()) !== key) attend();
+        });
+    };
+
+    const stops = [
+        store.subscribe(followStore),
+        onResume(wake),
+        onTick(() => {
+            dispatch(checkClock());
+            dispatch(checkExpiry());
+        }),
+        onConnectionChange((isOnline) => {
+            if (isOnline === getState().device.isOnline) return;
+            dispatch(deviceChanged({ isOnline }));
+            if (isOnline) dispatch(attendToPlace());
+        })
+    ];
+
+    wake();
+    if (!unread.includes("places")) {
+        // Weather left behind by a place whose deletion was cut short. Next launch tries again.
+        keepOnlySnapshots([CURRENT, ...getState().places.map(({ id }) => id)]).catch(
+            () => {}
+        );
+    }
+
+    return () => {
+        stops.forEach((stop) => stop());
+        checks += 1;
+        armRefresh();
+    };
+}

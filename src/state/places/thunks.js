@@ -1,0 +1,67 @@
+import { getRandomValues } from "expo-crypto";
+import { v4 as uuid } from "uuid";
+
+import { askForLocation, locate } from "@/state/device/thunks";
+import { settingsChanged } from "@/state/settings/slice";
+import { toastShown } from "@/state/toast";
+import { distanceKm } from "@/utils/distance";
+
+import { nameProblem, shortenName } from "./placeName";
+import { CURRENT, placeAdded, placeDeleted, placeRenamed } from "./slice";
+
+const MAX_PLACES = 50;
+const SAME_PLACE_KM = 1;
+
+export const choosePlace = (activeLocationId) => settingsChanged({ activeLocationId });
+
+/** Saves a search result, unless it is saved already, and makes it active. False if full. */
+export const addPlace = (result) => (dispatch, getState) => {
+    const { places } = getState();
+    const saved = places.find((place) => distanceKm(place, result) < SAME_PLACE_KM);
+    if (!saved && places.length >= MAX_PLACES) {
+        dispatch(toastShown({ key: "places.full", values: { limit: MAX_PLACES } }));
+        return false;
+    }
+    const place = saved ?? {
+        // A browser has `randomUUID` only over HTTPS, but random bytes everywhere.
+        id: uuid({ random: getRandomValues(new Uint8Array(16)) }),
+        name: shortenName(result.name),
+        area: result.region || result.country,
+        lat: result.lat,
+        lon: result.lon,
+        timezone: result.timezone,
+        createdAt: new Date().toISOString()
+    };
+    if (!saved) dispatch(placeAdded(place));
+    dispatch(choosePlace(place.id));
+    return true;
+};
+
+/** The key of what is wrong with the name, or null once it is saved. */
+export const renamePlace = (id, typed) => (dispatch) => {
+    const name = typed.trim();
+    const problem = nameProblem(name);
+    if (!problem) dispatch(placeRenamed({ id, name }));
+    return problem;
+};
+
+export const deletePlace = (id) => (dispatch, getState) => {
+    dispatch(placeDeleted(id));
+    const { places, settings } = getState();
+    if (settings.activeLocationId === id) dispatch(choosePlace(places[0]?.id ?? CURRENT));
+};
+
+/** The key of what went wrong, or null once the current location is active. */
+export const chooseCurrentLocation = () => async (dispatch, getState) => {
+    const chosenBefore = getState().settings.activeLocationId;
+    if ((await dispatch(askForLocation())) !== "granted") return "failure.locationDenied";
+
+    // With weather of its own to show, it need not wait for a position.
+    const hasCache = Boolean(getState().weather.snapshots[CURRENT]);
+    if (!hasCache && !(await dispatch(locate()))) return "failure.noPosition";
+
+    // A city picked during the wait is the later wish.
+    if (getState().settings.activeLocationId === chosenBefore)
+        dispatch(choosePlace(CURRENT));
+    return null;
+};

@@ -1,0 +1,11 @@
+import createRuntime from "./createRuntime";
+
+let runtime;
+
+// The app, the background task and the Android widget share one store and one load.
+const getRuntime = () => (runtime ??= createRuntime());
+
+export const getStore = () => getRuntime().store;
+
+/** `{ store, isIntact, unread, save, publish, publishSoon }`, once storage is read. */
+export const whenLoaded = () => getRuntime().loading;

@@ -1,0 +1,63 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+import { loaded } from "@/state/loaded";
+import { placeDeleted } from "@/state/places/slice";
+
+const requestOf = (weather, key) => (weather.requests[key] ??= {});
+
+const drop = (weather, { payload: key }) => {
+    weather.snapshots[key] = null;
+    delete weather.requests[key];
+};
+
+/**
+ * By place key. A snapshot is undefined until storage has been asked, then null if there
+ * is none. A request holds `attemptedAt`, `pendingId`, `failure`, `isWanted`, `isForced`.
+ */
+const slice = createSlice({
+    name: "weather",
+    initialState: { snapshots: {}, requests: {} },
+    reducers: {
+        snapshotRead: (weather, { payload: { key, snapshot } }) => {
+            if (weather.snapshots[key] === undefined) weather.snapshots[key] = snapshot;
+        },
+        /** Something happened that is worth a refresh: a launch, a return, a new place. */
+        refreshWanted: (weather, { payload: key }) => {
+            requestOf(weather, key).isWanted = true;
+        },
+        /** The sample data was changed, and no provider is there to be spared. */
+        refreshForced: (weather, { payload: key }) => {
+            weather.requests = { [key]: { isForced: true } };
+        },
+        requestStarted: (weather, { payload: { key, id, at } }) => {
+            weather.requests[key] = { attemptedAt: at, pendingId: id };
+        },
+        requestFailed: (weather, { payload: { key, failure } }) => {
+            const { attemptedAt } = requestOf(weather, key);
+            weather.requests[key] = { attemptedAt, failure };
+        },
+        snapshotFetched: (weather, { payload: { key, snapshot } }) => {
+            weather.snapshots[key] = snapshot;
+            weather.requests[key] = { attemptedAt: requestOf(weather, key).attemptedAt };
+        },
+        weatherDropped: drop
+    },
+    extraReducers: (builder) =>
+        builder
+            .addCase(loaded, (_, { payload }) => ({
+                snapshots: payload.snapshots,
+                requests: {}
+            }))
+            .addCase(placeDeleted, drop)
+});
+
+export const {
+    snapshotRead,
+    refreshWanted,
+    refreshForced,
+    requestStarted,
+    requestFailed,
+    snapshotFetched,
+    weatherDropped
+} = slice.actions;
+export default slice.reducer;
