@@ -5,7 +5,7 @@ const globals = require("globals");
 const PURE = "Advice is a pure function of a snapshot, the settings and a moment.";
 
 module.exports = defineConfig([
-    { ignores: ["dist/", "build/", "coverage/", "ios/", "android/", ".expo/"] },
+    { ignores: ["dist/", "**/build/", "coverage/", "ios/", "android/", ".expo/"] },
     expo,
     {
         settings: { "import/resolver": { typescript: { project: "jsconfig.json" } } },

@@ -1,0 +1,18 @@
+// Fast Refresh needs this to be the first import.
+import "@expo/metro-runtime";
+
+import { openingRoute } from "@/hooks/useOpeningDay";
+import { selectPlaceZone } from "@/state/selectors";
+import { whenLoaded } from "@/state/store";
+
+whenLoaded().then(({ store }) => {
+    // Settled before the router starts, so that launch draws one screen and not two.
+    if (location.pathname === "/") {
+        history.replaceState(
+            null,
+            "",
+            openingRoute(Date.now(), selectPlaceZone(store.getState()))
+        );
+    }
+    require("expo-router/entry");
+});
