@@ -1,4 +1,4 @@
-import { READING_LIFE, STALE_AFTER, locatePresent, outlookAt } from "@/advice/outlook";
+import { READING_LIFE, STALE_AFTER, outlookAt } from "@/advice/outlook";
 import { HOUR } from "@/utils/time";
 
 import { messageEntry, outfitEntry } from "./timelineEntry";
@@ -25,12 +25,14 @@ const turningPoints = (start, end, { snapshot, entitlement }) => {
  */
 export default function buildTimeline(scene, now) {
     const { snapshot, words } = scene;
-    const present = snapshot && locatePresent(snapshot, now);
-    if (!present) return [messageEntry(now - (now % HOUR), words)];
+    const from = Date.parse(snapshot?.hourly[0]?.time);
+    const until = Date.parse(snapshot?.hourly.at(-1)?.time) + HOUR;
+    if (!(from <= now && now < until)) return [messageEntry(now - (now % HOUR), words)];
 
-    const lastHour = Date.parse(snapshot.hourly.at(-1).time);
-    const end = Math.min(present.at + HOURS_AHEAD * HOUR, lastHour + HOUR);
-    const instants = turningPoints(present.at, end, scene);
+    // Counted from the forecast's hours, which in India begin at half past UTC's.
+    const start = now - ((now - from) % HOUR);
+    const end = Math.min(start + HOURS_AHEAD * HOUR, until);
+    const instants = turningPoints(start, end, scene);
     const entries = instants
         // Of those that have passed, only the latest still holds.
         .filter((_, index) => !(instants[index + 1] <= now))

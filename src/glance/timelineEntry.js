@@ -5,7 +5,6 @@ import { isStale } from "@/advice/outlook";
 import { skyOfHour } from "@/advice/sky";
 import { ITEMS, garmentsOf, mainItem } from "@/advice/wardrobe";
 import { isPremiumAt } from "@/state/entitlement/premium";
-import { uvColors } from "@/utils/theme";
 
 const SKY_EMOJI = {
     clear: "☀️",
@@ -32,7 +31,7 @@ export const messageEntry = (at, { t }) => ({
     outfit: [],
     periods: [],
     uv: "",
-    uvColor: "",
+    uvBand: "",
     premiumLine: "",
     mark: "",
     attribution: "",
@@ -74,7 +73,7 @@ export const outfitEntry = (at, outlook, { snapshot, settings, entitlement, word
             ...shown(mainItem(periodOutfit(day, name)))
         })),
         uv: isPremium ? words.uvBadge(uv) : "",
-        uvColor: isPremium ? uvColors[uv.band] : "",
+        uvBand: isPremium ? uv.band : "",
         premiumLine: isPremium ? "" : t("glance.premium"),
         mark,
         attribution: isSample ? "" : source,

@@ -1,6 +1,6 @@
 import { FlexWidget } from "react-native-android-widget";
 
-import { colors, sizes } from "@/utils/theme";
+import { colors, sizes, uvColors } from "@/utils/theme";
 
 import Line from "./Line";
 
@@ -14,7 +14,7 @@ const Details = ({ entry }) => (
             <Line
                 text={entry.uv}
                 size={12}
-                style={{ ...styles.badge, backgroundColor: entry.uvColor }}
+                style={{ ...styles.badge, backgroundColor: uvColors[entry.uvBand] }}
             />
         )}
     </FlexWidget>

@@ -6,10 +6,8 @@ import OutfitWidget from "./OutfitWidget";
 
 /** Answers Android's call for a picture, which also comes while the app is shut. */
 export default async function drawFromStore({ widgetInfo, renderWidget }) {
-    const { store, isIntact } = await whenLoaded();
-    const scene = selectScene(store.getState());
-    // With settings unread, asking to open the app is better than someone else's outfit.
-    const snapshot = isIntact ? scene.snapshot : null;
-    const [entry] = buildTimeline({ ...scene, snapshot }, Date.now());
+    // Settings that could not be read count as not onboarded, which asks to open the app.
+    const { store } = await whenLoaded();
+    const [entry] = buildTimeline(selectScene(store.getState()), Date.now());
     renderWidget(<OutfitWidget name={widgetInfo.widgetName} entry={entry} />);
 }

@@ -14,7 +14,7 @@ export default async function sendToWatch(entries) {
     if (!(await getIsWatchAppInstalled())) return;
     // What is left is `GlanceEntry` in the watch's Swift.
     const drawn = entries.map(
-        ({ periods, uv, uvColor, premiumLine, item, ...rest }) => rest
+        ({ periods, uv, uvBand, premiumLine, item, ...rest }) => rest
     );
     updateApplicationContext({ timeline: JSON.stringify(drawn) });
 }

@@ -1,22 +1,29 @@
 import { createWidget } from "expo-widgets";
 
-import { colors } from "@/utils/theme";
+import { colors, uvColors } from "@/utils/theme";
 
 import todayLink from "../todayLink";
 import widgetLayout from "./widgetLayout";
 
 const widget = createWidget("OutfitWidget", widgetLayout);
 
-// The layout can import nothing of the app's, so these travel with each entry.
 const { text, muted, ink, night, warning } = colors;
-const constants = { link: todayLink, colors: { text, muted, ink, night, warning } };
+const colorsFor = (uvBand) => ({
+    text,
+    muted,
+    ink,
+    night,
+    warning,
+    uv: uvColors[uvBand || "unknown"]
+});
 
 export default function updateWidget(entries) {
     widget.updateTimeline(
         // Only the watch lists the whole outfit, and the extension has little memory.
-        entries.map(({ at, outfit, ...drawn }) => ({
+        entries.map(({ at, outfit, uvBand, ...drawn }) => ({
             date: new Date(at),
-            props: { ...drawn, ...constants }
+            // The layout can import nothing of the app's, so these travel with each entry.
+            props: { ...drawn, link: todayLink, colors: colorsFor(uvBand) }
         }))
     );
 }

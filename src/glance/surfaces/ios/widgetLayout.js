@@ -82,7 +82,7 @@ const widgetLayout = (entry, environment) => {
             ? [
                   foregroundStyle(colors.ink),
                   padding({ horizontal: 8, vertical: 2 }),
-                  background(entry.uvColor || "clear"),
+                  background(colors.uv),
                   clipShape("capsule")
               ]
             : [];
