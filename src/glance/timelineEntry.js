@@ -3,7 +3,7 @@ import { dayOf } from "@/advice/dayOverview";
 import { nowOutfit, periodOutfit } from "@/advice/outfits";
 import { isStale } from "@/advice/outlook";
 import { skyOfHour } from "@/advice/sky";
-import { ITEMS, garmentsOf, mainItem } from "@/advice/wardrobe";
+import { ITEMS, itemsOf, mainItem } from "@/advice/wardrobe";
 import { isPremiumAt } from "@/state/entitlement/premium";
 
 const SKY_EMOJI = {
@@ -44,7 +44,7 @@ export const outfitEntry = (at, outlook, { snapshot, settings, entitlement, word
     const { present } = outlook;
     const day = dayOf(outlook, outlook.today, settings);
     const outfit = nowOutfit(day);
-    const ids = [...garmentsOf(outfit), ...outfit.accessories.map(({ id }) => id)];
+    const ids = itemsOf(outfit);
     const shown = (id) => ({ emoji: ITEMS[id].emoji, item: words.item(id) });
     const { condition, isDay } = skyOfHour(present);
     const uv = rateUv(present.uv);
