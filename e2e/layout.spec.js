@@ -3,6 +3,7 @@ import { layoutFaults } from "./support/layoutFaults";
 import { expect, test } from "./support/test";
 import { JULY_MORNING, LANGUAGES, TOURS, eventfulDay } from "./support/tours";
 
+const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
 const expectToFitEverywhere = (world, language, tour) =>
@@ -18,8 +19,15 @@ for (const [name, tour] of Object.entries(TOURS)) {
         });
     }
 
-    for (const language of ["en", "fr"]) {
-        test(`${name} fits at 200% text in ${language}`, async ({ page, world }) => {
+    for (const [language, size] of [
+        ["en", PHONE],
+        ["fr", SMALL_PHONE]
+    ]) {
+        test(`${name} fits ${size.width} points at 200% text in ${language}`, async ({
+            page,
+            world
+        }) => {
+            await page.setViewportSize(size);
             await setTextScale(page, 2);
             await expectToFitEverywhere(world, language, tour);
             await expect(page.locator("html")).toHaveCSS("font-size", "32px");
