@@ -34,13 +34,15 @@ const forSun = (hours, { hasWarmHat, rulesOutCanopy }) => {
  * What the worst of `hours` calls for, each item with its reason, and apart from those
  * the items that only the season adds.
  */
-export const accessoriesFor = (hours, effTempC, seasons) => {
+export const accessoriesFor = (hours, effTempC, seasons, isAhead) => {
     const rulesOutCanopy = (span) => hasTyphoons(seasons) && span.some(isGale);
     const rainy = hours.filter(needsUmbrella);
+    // The tip is about the rain still to come: a gale that is over has no say.
+    const toCover = rainy.some(isAhead) ? rainy.filter(isAhead) : rainy;
     const forCold = itemsFor("accessory", effTempC);
 
     const accessories = [
-        ...forWettest(rainy, [rulesOutCanopy(rainy) ? "raincoat" : "umbrella"]),
+        ...forWettest(rainy, [rulesOutCanopy(toCover) ? "raincoat" : "umbrella"]),
         ...forWettest(hours.filter(needsBoots), ["boots", "gloves"]),
         ...because({ kind: "cold", effTempC }, forCold),
         ...forSun(hours, { hasWarmHat: forCold.includes("warmHat"), rulesOutCanopy })

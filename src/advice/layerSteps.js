@@ -38,8 +38,9 @@ export const warmerLayerSteps = (hours, day, outfit) => {
         outerWeight(outerAt(hour, day)) > outerWeight(outfit.outer);
     const [run] = lastingRunsOf(hours, needsMore);
     if (!run) return [];
-    // Named as the one change names it, so that the two agree.
-    const coldest = coldestOut(run, day);
+    // Named as the one change names it, so that the two agree. Where the clocks go back
+    // at midnight, a run can be 23:00 twice and hold no hour that the one change counts.
+    const coldest = coldestOut(run, day) ?? run[0];
     const item = outerAt(coldest, day);
     return [
         {

@@ -13,6 +13,7 @@ import { clothesFor, itemFor, outerWeight, topTowards } from "./wardrobe";
 const LEAVING_HOUR = 7;
 
 const effOf = (weather, day) => effectiveTemp(weather, day.coldSensitivity);
+const isAhead = (day) => (hour) => hour.at >= day.outlook.present.at;
 
 /** Why the clothes suit another temperature than the feels-like, if they do. */
 const adjustmentOf = (weather, day) => {
@@ -28,7 +29,7 @@ const dress = (weather, hours, day) => {
     const effTempC = effOf(weather, day);
     return {
         ...clothesFor(effTempC),
-        ...accessoriesFor(hours, effTempC, day.seasons),
+        ...accessoriesFor(hours, effTempC, day.seasons, isAhead(day)),
         effTempC,
         basis: {
             feelsLikeC: weather.feelsLikeC,
@@ -38,8 +39,6 @@ const dress = (weather, hours, day) => {
         }
     };
 };
-
-const isAhead = (day) => (hour) => hour.at >= day.outlook.present.at;
 
 const withTip = (outfit, hours, day, lesserTip = null) => {
     const left = hours.filter(isAhead(day));

@@ -1,4 +1,5 @@
 import { commonest, highest } from "@/utils/numbers";
+import { addDays } from "@/utils/time";
 
 import { worstPrecipitation } from "./conditions";
 import { dayOf } from "./dayOverview";
@@ -31,7 +32,11 @@ const clothesTrend = (rows) => {
     const items = rows.map((row) => mainItem(row.outfit));
     const [first] = items;
     const sides = items.map((item) => Math.sign(mainWeight(item) - mainWeight(first)));
-    const start = sides.findIndex((side, index) => side && side === sides[index + 1]);
+    // A day with no forecast is not among the rows, and breaks a change in two.
+    const lastsTwoDays = (side, index) =>
+        side === sides[index + 1] &&
+        rows[index + 1].date === addDays(rows[index].date, 1);
+    const start = sides.findIndex((side, index) => side && lastsTwoDays(side, index));
 
     if (start === -1) {
         const usual = commonest(items);
