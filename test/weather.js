@@ -79,3 +79,40 @@ export const sceneOf = (
     });
     return { snapshot, settings, entitlement, phoneZone, words, locationKey: "seoul" };
 };
+
+export const RAIN = { precipProb: 80, code: 61 };
+export const SNOW = { precipProb: 80, code: 71 };
+export const ICE = { precipProb: 80, code: 66 };
+export const THUNDER = { precipProb: 80, code: 95 };
+
+/**
+ * A `weather` made of `[firstHour, lastHour, readings]` spans, the same on every day.
+ * Later spans lie over earlier ones, and null readings leave those hours out.
+ */
+export const during =
+    (...spans) =>
+    (hour) => {
+        const layers = spans
+            .filter(([first, last]) => first <= hour && hour <= last)
+            .map((span) => span[2]);
+        return layers.includes(null) ? null : Object.assign({}, ...layers);
+    };
+
+export const feels = (first, last, feelsLikeC) => [first, last, { feelsLikeC }];
+
+export const periodsFeel = (morning, afternoon, evening) => [
+    feels(0, 11, morning),
+    feels(12, 17, afternoon),
+    feels(18, 23, evening)
+];
+
+/** A clock time in Seoul, on a Monday outside every season unless `date` is given. */
+export const inSeoul = (clock, date = "2026-11-09") => `${date}T${clock}+09:00`;
+
+export const placeIn = (timezone) => ({ ...SEOUL, timezone });
+
+export const outlookOf = (now, weather, place) =>
+    outlookAt(snapshotOf(now, weather, place), Date.parse(now));
+
+export const clothesOf = ({ outer, top, bottom }) => [outer, top, bottom];
+export const accessoryIds = (outfit) => outfit.accessories.map(({ id }) => id).sort();

@@ -1,0 +1,61 @@
+import { hourLabel, spokenHour } from "@/i18n/hourWords";
+
+import {
+    RAIN,
+    dayAt,
+    during,
+    inSeoul,
+    outlookOf,
+    placeIn,
+    wordingOf
+} from "@test/weather";
+
+import { nowOutfit } from "./outfits";
+import { dayPlan } from "./plan";
+import { next24Hours, stripOf } from "./strip";
+
+const words = wordingOf();
+const cellsOf = (outlook, steps = []) => stripOf(next24Hours(outlook), steps, outlook);
+const PARIS = placeIn("Europe/Paris");
+
+test.each([
+    ["2026-11-09T22:40+01:00", "Now 23:00 Tue 01:00 02:00 03:00", "21:00"],
+    ["2026-10-24T22:40+02:00", "Now 23:00 Sun 01:00 02:00 02:00", "20:00"],
+    ["2026-03-28T22:40+01:00", "Now 23:00 Sun 01:00 03:00 04:00", "22:00"]
+])("Today's strip at %s runs 24 hours: %s … %s", (now, start, end) => {
+    const labels = cellsOf(outlookOf(now, undefined, PARIS)).map((cell) =>
+        hourLabel(words, cell)
+    );
+    expect(labels).toHaveLength(24);
+    expect([labels.slice(0, 6).join(" "), labels.at(-1)]).toEqual([start, end]);
+});
+
+test("a missing hour does not stretch the strip", () => {
+    const hours = next24Hours(outlookOf(inSeoul("09:00"), during([14, 15, null])));
+    expect(hours).toHaveLength(22);
+    expect(hours.at(-1).time).toBe(inSeoul("08:00", "2026-11-10"));
+});
+
+test("a drawing marks only the hours of plan steps", () => {
+    const day = dayAt(
+        inSeoul("09:00"),
+        during([7, 7, RAIN], [15, 16, RAIN], [11, 13, { uv: 4 }])
+    );
+    const marked = cellsOf(day.outlook, dayPlan(day, nowOutfit(day)))
+        .filter(({ drawings }) => drawings.length)
+        .map((cell) => [hourLabel(words, cell), ...cell.drawings]);
+    expect(marked).toEqual([
+        ["11:00", "sunscreen"],
+        ["15:00", "umbrella"]
+    ]);
+});
+
+test("an hour is spoken without the figures that are unknown", () => {
+    const weather = during(
+        [9, 9, { uv: 2.5, ...RAIN }],
+        [10, 10, { uv: null, precipProb: null }]
+    );
+    const [known, unknown] = cellsOf(outlookOf(inSeoul("09:00"), weather));
+    expect(spokenHour(words, known)).toMatch(/^Now, 15 degrees, .*80%.*, UV 3$/);
+    expect(spokenHour(words, unknown)).toBe("10:00, 15 degrees");
+});
