@@ -22,13 +22,21 @@ export default function planNotices(scene, now) {
     const today = dateOf(toLocalTime(now, phoneZone));
     const first = morningOf(today, scene) > now ? today : addDays(today, 1);
 
-    const notices = [];
-    for (let index = 0; index <= MORNINGS; index++) {
+    const mornings = Array.from({ length: MORNINGS + 1 }, (_, index) => {
         const id = addDays(first, index);
         const at = morningOf(id, scene);
-        const outlook = index < MORNINGS && snapshot && outlookAt(snapshot, at);
+        return {
+            id,
+            at,
+            outlook: index < MORNINGS && snapshot && outlookAt(snapshot, at)
+        };
+    });
+    // A hole in the forecast costs its own morning, not the ones after it.
+    const lastCovered = mornings.findLastIndex(({ outlook }) => outlook);
+
+    return mornings.slice(0, lastCovered + 2).map(({ id, at, outlook }) => {
         const isSample = outlook && snapshot.source === "sample";
-        notices.push({
+        return {
             id,
             locationKey,
             fireAt: new Date(at).toISOString(),
@@ -38,8 +46,6 @@ export default function planNotices(scene, now) {
             body: outlook
                 ? noticeBody(words, outlook, settings)
                 : words.t("notice.openApp")
-        });
-        if (!outlook) break;
-    }
-    return notices;
+        };
+    });
 }
