@@ -61,4 +61,7 @@ export const weatherTip = (outfit, hours, { outlook, seasons }) => {
     return { kind, key, spell, isDryNow };
 };
 
-export const bandTip = (outfit) => ({ kind: "band", key: `band.${mainItem(outfit)}` });
+export const bandTip = (outfit) => ({
+    kind: "band",
+    key: `band.${carries(outfit, "thermals") ? "thermals" : mainItem(outfit)}`
+});

@@ -30,7 +30,11 @@ const BY_RANK = [
         { windKph: 41 },
         "Very strong wind from 22:00 to 23:00: hold on to your umbrella."
     ],
-    [20, THUNDER, "Thunderstorms from 20:00 to 21:00: head indoors if you hear one."],
+    [
+        20,
+        THUNDER,
+        "Thunderstorms from 20:00 to 21:00: take an umbrella and keep near shelter."
+    ],
     [18, ICE, "Sleet or ice from 18:00 to 19:00: wear boots that grip."],
     [
         16,
@@ -73,7 +77,8 @@ test.each([
     [18, "A little cool: add a cardigan."],
     [10, "Chilly: wear a coat."],
     [6, "Cold: wrap up in a heavy coat."],
-    [-10, "Very cold: wear a padded coat, scarf and gloves."]
+    [-4, "Bundle up: padded coat, scarf and gloves."],
+    [-5, "Bitter cold: add a warm hat and thermals."]
 ])("a plain day of %d° reads %j", (feelsLikeC, tip) => {
     expect(tipNow("07:00", feels(0, 23, feelsLikeC))).toBe(tip);
 });

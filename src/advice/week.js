@@ -63,19 +63,18 @@ const clothesTrend = (rows) => {
     };
 };
 
+/** The wet dates of each type, earliest first. Null when a dry week cannot be promised. */
 const wetDays = (rows) => {
-    const wet = rows.filter((row) => row.precipType !== "none");
-    const types = new Set(column(wet, "precipType"));
-    if (!wet.length) {
-        const isKnown = (row) =>
-            row.precipProb !== null || row.sky.condition !== "unknown";
-        return rows.every(isKnown) ? { kind: "dry" } : null;
-    }
-    return {
-        kind: types.size === 1 ? wet[0].precipType : "wintry",
-        dates: column(wet, "date"),
-        isEveryDay: wet.length === rows.length
-    };
+    const types = new Set(column(rows, "precipType").filter((type) => type !== "none"));
+    const isKnown = (row) => row.precipProb !== null || row.sky.condition !== "unknown";
+    if (!types.size && !rows.every(isKnown)) return null;
+    return [...types].map((type) => {
+        const dates = column(
+            rows.filter((row) => row.precipType === type),
+            "date"
+        );
+        return { type, dates, isEveryDay: dates.length === rows.length };
+    });
 };
 
 /** What holds for the rows that have a forecast; null when none has. */

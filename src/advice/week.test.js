@@ -88,7 +88,7 @@ describe("the week summary", () => {
         [[RAIN, {}, {}, RAIN, {}], " Rain today and Thursday."],
         [[{}, SNOW, SNOW, {}, SNOW], " Snow tomorrow, Wednesday and Friday."],
         [[{}, {}, ICE, {}, {}], " Sleet or ice Wednesday."],
-        [[{}, RAIN, SNOW, {}, {}], " Rain, sleet or snow tomorrow and Wednesday."],
+        [[{}, RAIN, SNOW, {}, {}], " Rain tomorrow; snow Wednesday."],
         [Array(5).fill(RAIN), " Rain every day."],
         [Array(5).fill({ precipProb: null, code: null }), ""]
     ])("names the wet days of %j", (days, sentence) => {

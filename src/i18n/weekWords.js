@@ -36,12 +36,17 @@ const clothesSentence = (words, { clothes, isWholeWeek }, today) => {
 
 const wetSentence = (words, { wet, isWholeWeek }, today) => {
     if (!wet) return null;
-    if (wet.kind === "dry") return words.t("week.dry");
-    const days =
-        isWholeWeek && wet.isEveryDay
-            ? words.t("week.everyDay")
-            : daysOf(words, wet.dates, today);
-    return words.t(`week.wet.${wet.kind}`, { days });
+    const { t } = words;
+    if (!wet.length) return t("week.dry");
+    const kinds = wet.map(({ type, dates, isEveryDay }) =>
+        t(`week.wet.${type}`, {
+            days:
+                isWholeWeek && isEveryDay
+                    ? t("week.everyDay")
+                    : daysOf(words, dates, today)
+        })
+    );
+    return t("week.wetDays", { kinds: kinds.join(t("list.clauseSeparator")) });
 };
 
 export const weekText = (words, summary, today) =>
