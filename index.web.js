@@ -1,5 +1,7 @@
 // Fast Refresh needs this to be the first import.
 import "@expo/metro-runtime";
+// Installs the loader behind `import()`, which a saved language needs at once.
+import "expo";
 
 import { openingRoute } from "@/hooks/useOpeningDay";
 import { selectPlaceZone } from "@/state/selectors";

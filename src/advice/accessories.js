@@ -34,17 +34,17 @@ const forSun = (hours, { hasWarmHat, rulesOutCanopy }) => {
  * What the worst of `hours` calls for, each item with its reason, and apart from those
  * the items that only the season adds.
  */
-export const accessoriesFor = (hours, effTempC, seasons, isAhead) => {
+export const accessoriesFor = (hours, dressedForC, seasons, isAhead) => {
     const rulesOutCanopy = (span) => hasTyphoons(seasons) && span.some(isGale);
     const rainy = hours.filter(needsUmbrella);
     // The tip is about the rain still to come: a gale that is over has no say.
     const toCover = rainy.some(isAhead) ? rainy.filter(isAhead) : rainy;
-    const forCold = itemsFor("accessory", effTempC);
+    const forCold = itemsFor("accessory", round(dressedForC));
 
     const accessories = [
         ...forWettest(rainy, [rulesOutCanopy(toCover) ? "raincoat" : "umbrella"]),
         ...forWettest(hours.filter(needsBoots), ["boots", "gloves"]),
-        ...because({ kind: "cold", effTempC }, forCold),
+        ...because({ kind: "cold", dressedForC }, forCold),
         ...forSun(hours, { hasWarmHat: forCold.includes("warmHat"), rulesOutCanopy })
     ].filter(({ id }, index, all) => all.findIndex((other) => other.id === id) === index);
 

@@ -41,5 +41,9 @@ export const rateUv = (uv) => {
     return { index, band: UV_BANDS.find(([from]) => index >= from)[1] };
 };
 
+/** Not yet rounded, so that in °F it agrees with the feels-like beside it. */
+export const dressedFor = (weather, coldSensitivity) =>
+    weather.feelsLikeC - 2 * coldSensitivity - (isWindy(weather) ? 1 : 0);
+
 export const effectiveTemp = (weather, coldSensitivity) =>
-    round(weather.feelsLikeC - 2 * coldSensitivity - (isWindy(weather) ? 1 : 0));
+    round(dressedFor(weather, coldSensitivity));

@@ -2,7 +2,7 @@ import { mean, peak, round } from "@/utils/numbers";
 import { dateOf, hourOf } from "@/utils/time";
 
 import { accessoriesFor } from "./accessories";
-import { effectiveTemp } from "./conditions";
+import { dressedFor, effectiveTemp } from "./conditions";
 import { dayOf } from "./dayOverview";
 import { isWaking } from "./days";
 import { bandTip, weatherTip } from "./tips";
@@ -26,13 +26,15 @@ const adjustmentOf = (weather, day) => {
 
 /** Clothes for `weather` (an hour or a period), and accessories for `hours`. */
 const dress = (weather, hours, day) => {
-    const effTempC = effOf(weather, day);
+    const dressedForC = dressedFor(weather, day.coldSensitivity);
+    const effTempC = round(dressedForC);
     return {
         ...clothesFor(effTempC),
-        ...accessoriesFor(hours, effTempC, day.seasons, isAhead(day)),
+        ...accessoriesFor(hours, dressedForC, day.seasons, isAhead(day)),
         effTempC,
         basis: {
             feelsLikeC: weather.feelsLikeC,
+            dressedForC,
             time: weather.time ?? null,
             period: weather.name ?? null,
             adjustment: adjustmentOf(weather, day)

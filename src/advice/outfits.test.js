@@ -1,4 +1,4 @@
-import { basisText } from "@/i18n/adviceWords";
+import { basisText, reasonText } from "@/i18n/adviceWords";
 
 import {
     RAIN,
@@ -135,4 +135,11 @@ describe("the line that explains the clothes", () => {
         const day = tomorrowWith(periodsFeel(10, 24, 15));
         expect(basisOf(periodOutfit(day, "afternoon"))).toBe("Feels like 24°");
     });
+});
+
+test("in °F, a cold extra's reason and the basis name the same temperature", () => {
+    const words = wordingOf({ unit: "F" });
+    const outfit = allDayOutfit(tomorrowWith([feels(0, 23, -4.6)]));
+    expect(basisText(words, outfit)).toBe("For 24° at 07:00");
+    expect(reasonText(words, outfit.accessories[0].reason)).toBe("For 24°");
 });

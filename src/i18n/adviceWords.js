@@ -46,7 +46,7 @@ export const stepText = (words, step) => {
 
 export const reasonText = (words, reason) => {
     if (reason.kind === "cold") {
-        return words.t("reason.cold", { temp: words.temp(reason.effTempC) });
+        return words.t("reason.cold", { temp: words.temp(reason.dressedForC) });
     }
     const time = words.timeInSentence(reason.time);
     if (reason.kind === "uv") return words.t("reason.uv", { index: reason.index, time });
@@ -56,7 +56,7 @@ export const reasonText = (words, reason) => {
 };
 
 /** What the clothes are for, where the header does not already say so. */
-export const basisText = (words, { kind, basis, effTempC }) => {
+export const basisText = (words, { kind, basis }) => {
     const temp = words.temp(basis.feelsLikeC);
     const source = {
         hour: () => words.t("basis.hour", { temp, time: words.time(basis.time) }),
@@ -68,6 +68,6 @@ export const basisText = (words, { kind, basis, effTempC }) => {
     }[kind]?.();
     const adjustment =
         basis.adjustment &&
-        words.t(`basis.${basis.adjustment}`, { temp: words.temp(effTempC) });
+        words.t(`basis.${basis.adjustment}`, { temp: words.temp(basis.dressedForC) });
     return [source, adjustment].filter(Boolean).join(" · ");
 };

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import Heading from "./Heading";
 import Icon from "./Icon";
@@ -7,14 +7,14 @@ import layout from "./layout";
 
 /** Fills a screen that has nothing else to show. `children` say what to do next. */
 const Message = ({ icon, title, detail, level = 2, children }) => (
-    <View style={styles.message}>
+    <ScrollView contentContainerStyle={styles.message}>
         <Icon name={icon} size={44} />
         <Heading level={level} kind="headline" style={layout.centred}>
             {title}
         </Heading>
         {detail && <Label style={layout.centred}>{detail}</Label>}
         {children}
-    </View>
+    </ScrollView>
 );
 
 const styles = StyleSheet.create({

@@ -28,7 +28,7 @@ const ShownOutfit = ({ outfit, swing, first, onBack }) => {
                     {tipText(words, outfit.tip)}
                 </Label>
                 {basis !== "" && (
-                    <View style={layout.spread}>
+                    <View style={[layout.spread, layout.wrap]}>
                         <Label kind={isHour ? "control" : "note"} testID="basis">
                             {basis}
                         </Label>
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     missing: { minHeight: 190, alignItems: "center", justifyContent: "center" },
     lines: { gap: 3, paddingHorizontal: 2, paddingVertical: 2 },
     back: {
-        maxWidth: "55%",
+        maxWidth: "100%",
         paddingHorizontal: 14,
         borderRadius: 22,
         backgroundColor: colors.text

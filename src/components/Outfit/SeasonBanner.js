@@ -15,9 +15,9 @@ const SeasonBanner = ({ season: { id, toggle, items } }) => {
     const dispatch = useDispatch();
     const name = t(`season.banner.${id}`);
     return (
-        <View testID={`season-${id}`} style={[layout.glass, layout.row, styles.banner]}>
+        <View testID={`season-${id}`} style={[layout.glass, layout.wrap, styles.banner]}>
             <Garment id={items.at(-1)} size={24} />
-            <Label kind="control" style={layout.fill}>
+            <Label kind="control" style={styles.name}>
                 {name}
             </Label>
             <Touchable
@@ -35,8 +35,9 @@ const SeasonBanner = ({ season: { id, toggle, items } }) => {
 
 const styles = StyleSheet.create({
     banner: { paddingLeft: 14 },
+    name: { flexGrow: 1, maxWidth: "100%" },
     // Thumb-sized, on a line that is slimmer.
-    turnOff: { marginVertical: -4, paddingHorizontal: 14, maxWidth: "55%" },
+    turnOff: { marginVertical: -4, paddingHorizontal: 14 },
     action: { color: colors.sun }
 });
 

@@ -1,36 +1,39 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useSelector } from "react-redux";
 
 import Icon from "@/components/Common/Icon";
 import Label from "@/components/Common/Label";
 import Row from "@/components/Common/Row";
+import useIsCramped from "@/hooks/useIsCramped";
 import useIsPremium from "@/hooks/useIsPremium";
 import useSetting from "@/hooks/useSetting";
-import { useT } from "@/hooks/useWording";
+import { useWording } from "@/hooks/useWording";
 import { FREE_NOTIFY_TIME } from "@/state/entitlement/premium";
-import { selectWording } from "@/state/selectors";
 
 import TimePicker from "./TimePicker";
 
 const NotifyTime = () => {
-    const t = useT();
+    const { t, clock, series } = useWording();
+    const isCramped = useIsCramped();
     const isPremium = useIsPremium();
     const [chosen, setChosen] = useSetting("notifyTime");
     const [isOpen, setIsOpen] = useState(false);
     const time = isPremium ? chosen : FREE_NOTIFY_TIME;
-    const shown = useSelector((state) => selectWording(state).clock(time));
+    const shown = clock(time);
     const toggleIcon = isOpen ? "chevron-up" : "chevron-down";
     return (
         <>
             <Row
                 testID="notify-time"
                 title={t("settings.notifyTime")}
-                detail={!isPremium && t("settings.notifyTimeLocked")}
+                detail={series([
+                    isCramped && shown,
+                    !isPremium && t("settings.notifyTimeLocked")
+                ])}
                 aria-expanded={isPremium ? isOpen : undefined}
                 onPress={() => (isPremium ? setIsOpen(!isOpen) : router.push("/premium"))}
             >
-                <Label kind="strong">{shown}</Label>
+                {!isCramped && <Label kind="strong">{shown}</Label>}
                 <Icon name={isPremium ? toggleIcon : "lock"} size={18} />
             </Row>
             {isPremium && isOpen && <TimePicker time={time} onChange={setChosen} />}

@@ -5,7 +5,6 @@ import { colors } from "@/utils/theme";
 
 const GLYPHS = {
     cloudy: "cloud",
-    fog: "align-center",
     rain: "cloud-rain",
     snow: "cloud-snow",
     mix: "cloud-drizzle",
@@ -16,9 +15,23 @@ const GLYPHS = {
 const SkyIcon = ({ sky: { condition, isDay }, size }) => {
     const light = isDay ? { name: "sun", color: colors.sun } : { name: "moon" };
     if (condition === "clear") return <Icon {...light} size={size} />;
+    // The family has no glyph for fog, or for a partly cloudy sky.
+    if (condition === "fog") {
+        const bank = {
+            width: size * 0.8,
+            height: size / 13,
+            backgroundColor: colors.text
+        };
+        return (
+            <View style={{ alignItems: "center", gap: size / 12 }}>
+                <Icon name="cloud" size={size * 0.75} />
+                <View style={[bank, { marginTop: -size / 10 }]} />
+                <View style={[bank, { width: size * 0.5 }]} />
+            </View>
+        );
+    }
     if (condition !== "partlyCloudy")
         return <Icon name={GLYPHS[condition]} size={size} />;
-    // The family has no partly cloudy glyph.
     return (
         <View style={{ paddingTop: size * 0.2, paddingRight: size * 0.25 }}>
             <View style={styles.corner}>

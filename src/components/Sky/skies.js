@@ -6,8 +6,8 @@ const NO_GLOW = { color: "#ffffff", opacity: 0 };
  */
 export const SKIES = {
     clear: {
-        stops: ["#124a94", "#225fa6", "#4d424c"],
-        glow: { color: "#ffd682", opacity: 0.24 }
+        stops: ["#0e4390", "#1d5aa6", "#4d424c"],
+        glow: { color: "#ffd682", opacity: 0.23 }
     },
     cloudy: {
         stops: ["#35506f", "#446080", "#2c3548"],
