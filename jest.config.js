@@ -9,6 +9,7 @@ const common = {
         "^@test/(.*)$": "<rootDir>/test/$1"
     },
     modulePathIgnorePatterns: ["<rootDir>/build/", "<rootDir>/dist/"],
+    setupFilesAfterEnv: ["<rootDir>/test/failOnConsole.js"],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace("(?!(", `(?!(${ES_MODULES}`)
     )
@@ -19,7 +20,7 @@ const phone = (platform) => ({
     ...common,
     preset: `jest-expo/${platform}`,
     testMatch: [`**/*.phone.test.js`, `**/*.${platform}.test.js`],
-    setupFilesAfterEnv: ["<rootDir>/test/setupPhone.js"]
+    setupFilesAfterEnv: [...common.setupFilesAfterEnv, "<rootDir>/test/setupPhone.js"]
 });
 
 module.exports = {

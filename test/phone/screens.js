@@ -1,0 +1,55 @@
+import { fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
+import { RefreshControl } from "react-native";
+
+import { noteLink } from "@/utils/links";
+
+import { killApp, perform, wait } from "./app";
+import { listen } from "./phone";
+
+// The router's own mock would never hear of a link.
+jest.requireMock("expo-linking").addEventListener = listen;
+
+// A new process has heard of no link.
+const forgetLinks = () => {
+    const now = Date.now();
+    jest.setSystemTime(0);
+    noteLink();
+    jest.setSystemTime(now);
+};
+
+/** Starts the app afresh on the phone's storage. `overrides` replace files of `app/`. */
+export const launchApp = async (initialUrl = "/", overrides = {}) => {
+    await killApp();
+    forgetLinks();
+    renderRouter({ appDir: "app", overrides }, { initialUrl });
+    await wait();
+};
+
+export const press = (element) => perform(() => fireEvent.press(element));
+export const tap = (testID) => press(screen.getByTestId(testID));
+export const tapButton = (name) => press(screen.getByRole("button", { name }));
+
+export const type = (field, text) => perform(() => fireEvent.changeText(field, text));
+export const search = (query) => type(screen.getByTestId("place-query"), query);
+
+export const addCity = async (name) => {
+    await search(name);
+    await press(screen.getAllByTestId("place-result")[0]);
+};
+
+export const pullToRefresh = () =>
+    perform(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"));
+
+const joinText = (node) =>
+    typeof node === "string" ? node : node.children.map(joinText).join("");
+
+export const textOf = (testID) => joinText(screen.getByTestId(testID));
+export const textsOf = (testID) => screen.queryAllByTestId(testID).map(joinText);
+export const allTexts = () => screen.getAllByText(/./).map(joinText);
+export const isShown = (testID) => screen.queryByTestId(testID) !== null;
+
+/** The ids of the items in `container`, which is the outfit's cards unless given. */
+export const itemsShown = (container = screen.getByTestId("outfit")) =>
+    within(container)
+        .getAllByTestId(/^item-/)
+        .map(({ props }) => props.testID.slice("item-".length));
