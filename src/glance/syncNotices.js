@@ -20,11 +20,14 @@ export default async function syncNotices(scene, isOn, now) {
     const keptIds = [...owedIds, ...planned.map(({ id }) => id)];
 
     const channelName = scene.words.t("notice.channel");
-    await Promise.all([
+    // All must end before a failure is told, or a straggler could outlive the next run.
+    const outcomes = await Promise.allSettled([
         ...existing
             .filter(({ id }) => !keptIds.includes(id))
             .map(({ id }) => Notifier.cancel(id)),
         ...planned.map((notice) => Notifier.schedule({ ...notice, channelName }))
     ]);
+    const failure = outcomes.find(({ status }) => status === "rejected");
+    if (failure) throw failure.reason;
     return planned;
 }

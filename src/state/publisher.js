@@ -17,9 +17,12 @@ export default function createPublisher(store, isIntact) {
     let timer;
     let seen = [];
 
-    // Publishing from half-read state would cancel notices that are right.
+    // Half-read state would cancel notices that are right, so it waits for the user's word.
+    const loadedSettings = store.getState().settings;
+    const isTrusted = ({ settings }) =>
+        isIntact || (settings.onboarded && settings !== loadedSettings);
     const isReady = (state) =>
-        (isIntact || state.settings.onboarded) &&
+        isTrusted(state) &&
         state.device.notificationPermission !== null &&
         selectIsCacheRead(state);
 

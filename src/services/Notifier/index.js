@@ -12,15 +12,16 @@ const nameChannel = (name) =>
 
 export default {
     /** "granted", "denied" or "undetermined". With `ask`, the system's dialog is shown. */
-    async permission({ ask = false, channelName } = {}) {
+    async permission({ ask = false, wasAsked = ask, channelName } = {}) {
         // Android 13 shows its dialog only to an app that has a channel.
         if (ask) await nameChannel(channelName);
         const { status, canAskAgain } = ask
             ? await Notifications.requestPermissionsAsync()
             : await Notifications.getPermissionsAsync();
         if (status === "granted") return status;
-        // Android reports "denied" before it has ever asked, so that alone is no refusal.
-        return ask || !canAskAgain ? "denied" : "undetermined";
+        // Android says the same before it has ever asked as after a first refusal.
+        const isRefused = status === "denied" && (wasAsked || !canAskAgain);
+        return isRefused ? "denied" : "undetermined";
     },
 
     async scheduled() {

@@ -48,8 +48,11 @@ export const checkClock = () => deviceChanged(readClock());
 export const checkConnection = () => async (dispatch) =>
     dispatch(deviceChanged({ isOnline: await readIsOnline() }));
 
-const checkNotificationPermission = () => async (dispatch) =>
-    dispatch(deviceChanged({ notificationPermission: await Notifier.permission() }));
+const checkNotificationPermission = () => async (dispatch, getState) => {
+    const wasAsked = getState().settings.notifyEnabled;
+    const notificationPermission = await Notifier.permission({ wasAsked });
+    dispatch(deviceChanged({ notificationPermission }));
+};
 
 /** Reads all that can change while the app is away. It never shows a dialog. */
 export const checkDevice = () => (dispatch) =>
