@@ -13,11 +13,16 @@ export const USER_RECORDS = ["places", "entitlement", "settings"];
 
 const isWhole = ({ status }) => status === "ok" || status === "missing";
 
-const fieldsOf = (schema, { data }) =>
-    parse(schema, Array.isArray(data) ? {} : (data ?? {}));
+// Only the places are a list.
+const readUserRecord = async (name) => {
+    const record = await readRecord(name);
+    const isMisshapen = record.data && Array.isArray(record.data) !== (name === "places");
+    return isMisshapen ? { status: "damaged" } : record;
+};
 
-const placesOf = ({ data = [] }) => {
-    const rows = Array.isArray(data) ? data : [data];
+const fieldsOf = (schema, { data = {} }) => parse(schema, data);
+
+const placesOf = ({ data: rows = [] }) => {
     const places = rows
         .map((row) => safeParse(placeSchema, row))
         .filter(({ success }) => success)
@@ -30,7 +35,7 @@ const placesOf = ({ data = [] }) => {
  * `problem` is the key of what to tell the user.
  */
 export default async function load() {
-    const results = await Promise.all(USER_RECORDS.map(readRecord));
+    const results = await Promise.all(USER_RECORDS.map(readUserRecord));
     const records = Object.fromEntries(
         USER_RECORDS.map((name, index) => [name, results[index]])
     );
