@@ -23,7 +23,8 @@ export default async function refreshInBackground() {
 
     await Promise.all([store.dispatch(checkDevice()), store.dispatch(checkExpiry())]);
     await store.dispatch(attendToPlace());
-    await store.dispatch(refreshIfDue());
+    // A toast would wait for the next open, and be untrue by then.
+    await store.dispatch(refreshIfDue({ isUnseen: true }));
     await requestEnded(store);
     await Promise.all([save(), publish()]);
     return true;

@@ -1,3 +1,5 @@
+import { AppState } from "react-native";
+
 import { onResume, onTick } from "@/utils/appEvents";
 import { onConnectionChange } from "@/utils/connection";
 
@@ -29,7 +31,8 @@ export default function keepCurrent({ store, unread, save, publishSoon }) {
 
     const attend = () => {
         key = selectActiveKey(getState());
-        if (key === CURRENT) dispatch(locate());
+        // iOS can start the whole app, screens and all, just for a background refresh.
+        if (key === CURRENT && AppState.currentState !== "background") dispatch(locate());
         dispatch(attendToPlace());
     };
 

@@ -4,6 +4,7 @@ import { v4 as uuid } from "uuid";
 import { askForLocation, locate } from "@/state/device/thunks";
 import { settingsChanged } from "@/state/settings/slice";
 import { toastShown } from "@/state/toast";
+import { readCache } from "@/state/weather/thunks";
 import { distanceKm } from "@/utils/distance";
 
 import { nameProblem, shortenName } from "./placeName";
@@ -57,8 +58,9 @@ export const chooseCurrentLocation = () => async (dispatch, getState) => {
     if ((await dispatch(askForLocation())) !== "granted") return "failure.locationDenied";
 
     // With weather of its own to show, it need not wait for a position.
-    const hasCache = Boolean(getState().weather.snapshots[CURRENT]);
-    if (!hasCache && !(await dispatch(locate()))) return "failure.noPosition";
+    const cache = await dispatch(readCache(CURRENT));
+    const locating = dispatch(locate());
+    if (!cache && !(await locating)) return "failure.noPosition";
 
     // A city picked during the wait is the later wish.
     if (getState().settings.activeLocationId === chosenBefore)

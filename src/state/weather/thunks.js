@@ -48,22 +48,31 @@ const fetchWeather =
         }
     };
 
+/** Gives a place's snapshot, from storage the first time. */
+export const readCache = (key) => async (dispatch, getState) => {
+    const cache = () => getState().weather.snapshots[key];
+    if (cache() === undefined)
+        dispatch(snapshotRead({ key, snapshot: await readSnapshot(key) }));
+    return cache();
+};
+
 /** Reads the active place's cache, and has it refreshed as soon as it is expired. */
 export const attendToPlace = () => async (dispatch, getState) => {
-    while (!selectIsCacheRead(getState())) {
-        const key = selectActiveKey(getState());
-        dispatch(snapshotRead({ key, snapshot: await readSnapshot(key) }));
-    }
+    while (!selectIsCacheRead(getState()))
+        await dispatch(readCache(selectActiveKey(getState())));
     const key = selectActiveKey(getState());
     if (key) dispatch(refreshWanted(key));
 };
 
-export const refreshIfDue = () => async (dispatch, getState) => {
-    const now = Date.now();
-    if (refreshDueAt(getState(), now) > now) return;
-    const { failure, isWanted } = selectRequest(getState());
-    await dispatch(fetchWeather({ isQuiet: Boolean(failure) && !isWanted }));
-};
+export const refreshIfDue =
+    ({ isUnseen = false } = {}) =>
+    async (dispatch, getState) => {
+        const now = Date.now();
+        if (refreshDueAt(getState(), now) > now) return;
+        const { failure, isWanted } = selectRequest(getState());
+        const isRepeat = Boolean(failure) && !isWanted;
+        await dispatch(fetchWeather({ isQuiet: isUnseen || isRepeat }));
+    };
 
 export const secondsUntilAllowed = (state, now) =>
     state.device.isOnline
