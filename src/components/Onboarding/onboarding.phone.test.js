@@ -1,0 +1,75 @@
+import { screen } from "expo-router/testing-library";
+
+import { SECOND } from "@/utils/time";
+
+import { setClock, wait } from "@test/phone/app";
+import { pendingNotices } from "@test/phone/notifications";
+import { phone } from "@test/phone/phone";
+import { addCity, isShown, launchApp, tap, tapButton, textOf } from "@test/phone/screens";
+import { stored } from "@test/phone/storage";
+import { seoul, spotOf } from "@test/phone/user";
+
+const reachPlaceStep = async () => {
+    await launchApp();
+    await tap("next");
+};
+
+test("with both permissions granted, it leads to Today even in the evening", async () => {
+    setClock("2026-11-10T21:00+09:00");
+    await reachPlaceStep();
+    expect(phone.dialogs).toEqual([]);
+    for (const id of ["use-location", "notify", "next"]) await tap(id);
+
+    expect(screen).toHavePathname("/today");
+    expect([textOf("place-name"), textOf("temperature")]).toEqual([
+        "Current location",
+        "15°"
+    ]);
+    expect(phone.dialogs).toEqual(["location", "notifications"]);
+    expect(phone.requests).toEqual([spotOf(seoul)]);
+    expect(pendingNotices()[0].at).toEqual(new Date("2026-11-11T07:00+09:00"));
+
+    await launchApp("/forecast");
+    expect(screen).toHavePathname("/forecast");
+});
+
+test("with location denied and no city, Today leads to Locations and back", async () => {
+    phone.dialogAnswer = "denied";
+    await reachPlaceStep();
+    for (const id of ["use-location", "next", "next"]) await tap(id);
+    await tapButton("Add a city");
+    expect(screen).toHavePathname("/locations");
+    expect(isShown("current-location")).toBe(false);
+
+    await addCity("Tokyo");
+    expect(screen).toHavePathname("/today");
+    expect([textOf("place-name"), textOf("temperature")]).toEqual(["Tokyo", "15°"]);
+});
+
+test("with no position to be had, it says so after ten seconds and offers the search", async () => {
+    phone.position = null;
+    await reachPlaceStep();
+    await tap("use-location");
+    await wait(8 * SECOND);
+    expect(textOf("use-location")).toContain("Finding your position…");
+    await wait(2 * SECOND);
+    expect(screen.getByText(/Your position could not be found/)).toBeOnTheScreen();
+
+    await addCity("Tokyo");
+    await tap("next");
+    expect(textOf("place-name")).toBe("Tokyo");
+});
+
+test("a link leads to onboarding until that is done", async () => {
+    await launchApp("/day/2026-11-11");
+    expect(screen).toHavePathname("/onboarding");
+});
+
+test("the phone's language is preselected, and its region gives the unit", async () => {
+    phone.locale = { languageCode: "es", temperatureUnit: "fahrenheit" };
+    await launchApp();
+    expect(screen.getByTestId("language-es")).toBeChecked();
+    for (const id of ["next", "use-location", "next"]) await tap(id);
+    expect(textOf("temperature")).toBe("59°");
+    expect(stored("settings")).toMatchObject({ language: "es", unit: "F" });
+});
