@@ -7,6 +7,10 @@
             content="width=device-width, initial-scale=1, viewport-fit=cover"
         />
         <title>%WEB_TITLE%</title>
+        <script>
+            // The browser loads its locale data on first use: let that overlap the download.
+            new Intl.DateTimeFormat();
+        </script>
         <style>
             html,
             body,

@@ -4,16 +4,19 @@ import regular from "@fontsource/roboto/files/roboto-latin-400-normal.woff2";
 import medium from "@fontsource/roboto/files/roboto-latin-500-normal.woff2";
 
 // The Latin cuts are a seventh of the size, and the browser swaps them in by itself.
-const FILES = {
-    "Roboto-Light": light,
-    "Roboto-Regular": regular,
-    "Roboto-Medium": medium
-};
+const FACES = [
+    ["Roboto-Light", light, "swap"],
+    ["Roboto-Regular", regular, "swap"],
+    ["Roboto-Medium", medium, "swap"],
+    ["Feather", iconFont, "block"]
+];
 
-for (const [name, url] of Object.entries(FILES)) {
-    document.fonts.add(new FontFace(name, `url("${url}")`, { display: "swap" }));
+for (const [name, url, display] of FACES) {
+    const face = new FontFace(name, `url("${url}")`, { display });
+    document.fonts.add(face);
+    // Fetched now, they are there for the first layout. If not, the system's font will do.
+    face.load().catch(() => {});
 }
-document.fonts.add(new FontFace("Feather", `url("${iconFont}")`, { display: "block" }));
 
 /** A page has no splash to hold, so the outfit does not wait for its fonts. */
 export default function useAppFonts() {

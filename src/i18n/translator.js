@@ -1,6 +1,6 @@
 import "intl-pluralrules";
 
-import { lruMemoize } from "@reduxjs/toolkit";
+import { lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 import { createInstance } from "i18next";
 
 import en from "./en";
@@ -19,7 +19,7 @@ i18next.init({
     interpolation: { escapeValue: false }
 });
 
-export const isLoaded = (code) => i18next.hasResourceBundle(code, "translation");
+const isLoaded = (code) => i18next.hasResourceBundle(code, "translation");
 
 export const loadLanguage = async (code) => {
     if (isLoaded(code)) return;
@@ -27,5 +27,15 @@ export const loadLanguage = async (code) => {
     i18next.addResourceBundle(code, "translation", texts);
 };
 
-// One `t` for each language, so that a change of unit redraws no plain label.
-export const translatorFor = lruMemoize((code) => i18next.getFixedT(code));
+/** One `t` for each language, so that a change of unit redraws no plain label. */
+const translatorOf = lruMemoize((code) => {
+    const translate = i18next.getFixedT(code);
+    // A look-up is slow without a JIT, and screens ask for the same labels again and again.
+    const label = weakMapMemoize((key) => translate(key));
+    return (key, values) => (values ? translate(key, values) : label(key));
+});
+
+/** English stands in for a language that is not loaded. */
+export const usableLanguage = (code) => (code && isLoaded(code) ? code : "en");
+
+export const translatorFor = (code) => translatorOf(usableLanguage(code));

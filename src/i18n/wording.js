@@ -3,18 +3,18 @@ import { ITEMS } from "@/advice/wardrobe";
 import { LANGUAGES } from "./languages";
 import numberWords from "./numberWords";
 import timeWords from "./timeWords";
-import { isLoaded, translatorFor } from "./translator";
+import { translatorFor, usableLanguage } from "./translator";
 
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** Everything needed to word a fact for one user. A language not loaded is English. */
+/** Everything needed to word a fact for one user. */
 export default function createWording({
     language: wanted,
     unit,
     uses24Hours,
     phoneZone
 }) {
-    const language = isLoaded(wanted) ? wanted : "en";
+    const language = usableLanguage(wanted);
     const t = translatorFor(language);
     const item = (id) => t(ITEMS[id].labelKey);
     const series = (parts) => parts.filter(Boolean).join(t("list.separator"));

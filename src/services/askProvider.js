@@ -1,5 +1,3 @@
-import axios from "axios";
-
 import env from "@/env";
 import { SECOND } from "@/utils/time";
 
@@ -13,6 +11,8 @@ export default async function askProvider(url, params) {
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), TIMEOUT);
     try {
+        // Imported by both services, it would be bundled into the launch.
+        const { default: axios } = await import("axios");
         const { data } = await axios.get(url, {
             params: { ...params, apikey: env.providerKey || undefined },
             signal: deadline.signal

@@ -10,7 +10,7 @@ import { colors } from "@/utils/theme";
 
 /** Stands in for the whole app, store provider included, when a screen throws. */
 const Crash = ({ retry }) => {
-    const t = translatorFor(getStore().getState().settings?.language ?? "en");
+    const t = translatorFor(getStore().getState().settings?.language);
     useEffect(() => {
         SplashScreen.hide();
     }, []);
