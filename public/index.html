@@ -26,6 +26,9 @@
             #root {
                 display: flex;
             }
+            :lang(ko) {
+                word-break: keep-all;
+            }
             :focus-visible {
                 outline: 2px solid #ffd166;
                 outline-offset: -2px;

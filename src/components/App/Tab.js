@@ -4,10 +4,12 @@ import { StyleSheet } from "react-native";
 import Icon from "@/components/Common/Icon";
 import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
+import useIsCramped from "@/hooks/useIsCramped";
 import { openTab } from "@/utils/links";
-import { colors } from "@/utils/theme";
+import { colors, sizes } from "@/utils/theme";
 
 const Tab = ({ name, icon, title, isActive }) => {
+    const isCramped = useIsCramped();
     const color = isActive ? colors.text : colors.idle;
     return (
         <Touchable
@@ -15,10 +17,10 @@ const Tab = ({ name, icon, title, isActive }) => {
             aria-selected={isActive}
             testID={`tab-${name}`}
             onPress={() => openTab(`/${name}`)}
-            style={styles.tab}
+            style={[styles.tab, isCramped && styles.half]}
         >
             <Icon name={icon} size={21} color={isActive ? colors.sun : color} />
-            <Label kind="small" style={{ color }} maxFontSizeMultiplier={1.3}>
+            <Label kind="small" style={{ color }}>
                 {title}
             </Label>
         </Touchable>
@@ -26,7 +28,8 @@ const Tab = ({ name, icon, title, isActive }) => {
 };
 
 const styles = StyleSheet.create({
-    tab: { flexGrow: 1, minWidth: "24%", minHeight: 54, alignItems: "center", gap: 3 }
+    tab: { flexGrow: 1, minWidth: "24%", minHeight: 54, alignItems: "center", gap: 3 },
+    half: { minWidth: "48%", minHeight: sizes.touch, flexDirection: "row", gap: 6 }
 });
 
 export default memo(Tab);

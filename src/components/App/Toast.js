@@ -6,7 +6,7 @@ import Icon from "@/components/Common/Icon";
 import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
 import layout from "@/components/Common/layout";
-import useAnnouncement from "@/hooks/useAnnouncement";
+import useToastText from "@/hooks/useToastText";
 import { useT } from "@/hooks/useWording";
 import { toastDismissed } from "@/state/toast";
 import { colors, sizes } from "@/utils/theme";
@@ -18,8 +18,7 @@ const Toast = () => {
     const t = useT();
     const dispatch = useDispatch();
     const toast = useSelector((state) => state.toast);
-    const text = toast && (toast.text ?? t(toast.key, toast.values));
-    useAnnouncement(text);
+    const text = useToastText();
 
     useEffect(() => {
         if (!toast) return;

@@ -4,7 +4,7 @@ import { colors, fonts, textSize } from "@/utils/theme";
 
 /** All of the app's text. `kind` names one of the styles below. */
 const Label = ({ kind = "body", style, ...props }) => (
-    <Text style={[styles[kind], style]} {...props} />
+    <Text lineBreakStrategyIOS="hangul-word" style={[styles[kind], style]} {...props} />
 );
 
 const type = (points, fontFamily, color = colors.text) => ({

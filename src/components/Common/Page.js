@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         alignItems: "center",
         minHeight: 56,
+        paddingVertical: 6,
         paddingHorizontal: sizes.gutter
     },
     barWithBack: { paddingLeft: 4 },

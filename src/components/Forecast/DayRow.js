@@ -12,6 +12,7 @@ import useIsCramped from "@/hooks/useIsCramped";
 import useTextScale from "@/hooks/useTextScale";
 import { useWording } from "@/hooks/useWording";
 import { spokenRow } from "@/i18n/weekWords";
+import { capitalize } from "@/i18n/wording";
 import { colors } from "@/utils/theme";
 
 import RangeBar from "./RangeBar";
@@ -33,7 +34,9 @@ const DayRow = ({ row, today, scale }) => {
         >
             <View style={[layout.row, isCramped && layout.wrap]}>
                 <View style={isCramped ? layout.fill : styles.day}>
-                    <Label kind="strong">{words.dayName(row.date, today)}</Label>
+                    <Label kind="strong">
+                        {capitalize(words.dayName(row.date, today))}
+                    </Label>
                     <Label kind="note">{words.date(row.date, "dayMonth")}</Label>
                 </View>
                 <View style={[styles.sky, figure]}>
@@ -74,7 +77,7 @@ const DayRow = ({ row, today, scale }) => {
             </View>
             {ids ? (
                 <View style={layout.wrap}>
-                    <Drawings ids={ids} size={33} />
+                    <Drawings ids={ids} size={ids.length > 6 ? 28 : 33} />
                     <Label
                         kind="note"
                         style={[styles.items, { minWidth: figure.width * 4 }]}

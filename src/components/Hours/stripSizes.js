@@ -4,7 +4,7 @@ export const stripSizes = (textScale) => {
     const tempHeight = 22 * textScale;
     const rise = 22;
     return {
-        cellWidth: 54 * textScale,
+        cellWidth: 57 * textScale,
         labelHeight,
         tempHeight,
         rise,

@@ -1,7 +1,9 @@
 import { useEffect } from "react";
+import { Linking, Platform } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import Label from "@/components/Common/Label";
+import LinkRow from "@/components/Common/LinkRow";
 import Page from "@/components/Common/Page";
 import Section from "@/components/Common/Section";
 import { useT } from "@/hooks/useWording";
@@ -61,6 +63,15 @@ const Locations = () => {
                 ))}
                 {places.length === 0 && <Label kind="note">{t("places.none")}</Label>}
             </Section>
+            {/* Android reports an expired "Only this time" as a refusal, so leave a way back. */}
+            {isDenied && Platform.OS !== "web" && (
+                <LinkRow
+                    testID="allow-location"
+                    title={t("places.useCurrent")}
+                    detail={t("action.systemSettings")}
+                    onPress={() => Linking.openSettings()}
+                />
+            )}
         </Page>
     );
 };

@@ -6,6 +6,7 @@ import {
     isShown,
     launchApp,
     search,
+    tap,
     tapButton,
     textOf,
     textsOf,
@@ -84,4 +85,11 @@ test("a search with no match suggests the nearest large city", async () => {
     await launchApp("/locations");
     await search("Nagold");
     expect(screen.getByText(/^No results.*nearest large city/)).toBeOnTheScreen();
+});
+
+test("with location denied, Locations leads to the system's settings", async () => {
+    phone.permissions.location = "denied";
+    await launchApp("/locations");
+    await tap("allow-location");
+    expect(phone.hasOpenedSettings).toBe(true);
 });

@@ -73,3 +73,23 @@ test("the phone's language is preselected, and its region gives the unit", async
     expect(textOf("temperature")).toBe("59°");
     expect(stored("settings")).toMatchObject({ language: "es", unit: "F" });
 });
+
+describe("with location allowed before onboarding", () => {
+    beforeEach(async () => {
+        phone.permissions.location = "granted";
+        await reachPlaceStep();
+    });
+
+    test("someone who picks a city has no position read or sent", async () => {
+        await addCity("Tokyo");
+        await tap("next");
+        expect(phone.positionReads).toEqual([]);
+        expect(phone.requests).toHaveLength(1);
+    });
+
+    test("someone who just goes on gets the current location", async () => {
+        for (const id of ["next", "next"]) await tap(id);
+        expect(textOf("temperature")).toBe("15°");
+        expect(phone.requests).toEqual([spotOf(seoul)]);
+    });
+});

@@ -22,7 +22,7 @@ const GarmentCard = ({ slot, id, isRow }) => {
             <Garment id={id ?? "none"} size={74} />
             <View style={isRow ? layout.fill : styles.name}>
                 {isRow && title}
-                <Label kind="strong" style={!isRow && layout.centred}>
+                <Label kind="control" style={!isRow && layout.centred}>
                     {name}
                 </Label>
             </View>
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
         flex: 1,
         alignItems: "center",
         gap: 2,
-        paddingHorizontal: 3,
+        paddingHorizontal: 2,
         paddingVertical: 8
     },
     name: { flexGrow: 1, alignSelf: "stretch", justifyContent: "center" }

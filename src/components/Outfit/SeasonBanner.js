@@ -16,10 +16,10 @@ const SeasonBanner = ({ season: { id, toggle, items } }) => {
     const name = t(`season.banner.${id}`);
     return (
         <View testID={`season-${id}`} style={[layout.glass, layout.wrap, styles.banner]}>
-            <Garment id={items.at(-1)} size={24} />
-            <Label kind="control" style={styles.name}>
-                {name}
-            </Label>
+            <View style={[layout.row, styles.name]}>
+                <Garment id={items.at(-1)} size={24} />
+                <Label kind="control">{name}</Label>
+            </View>
             <Touchable
                 aria-label={`${t("season.turnOff")}: ${name}`}
                 onPress={() => dispatch(settingsChanged({ [toggle]: false }))}
@@ -34,8 +34,8 @@ const SeasonBanner = ({ season: { id, toggle, items } }) => {
 };
 
 const styles = StyleSheet.create({
-    banner: { paddingLeft: 14 },
-    name: { flexGrow: 1, maxWidth: "100%" },
+    banner: { justifyContent: "flex-end", paddingLeft: 14, rowGap: 0 },
+    name: { flexGrow: 1, maxWidth: "100%", paddingVertical: 5 },
     // Thumb-sized, on a line that is slimmer.
     turnOff: { marginVertical: -4, paddingHorizontal: 14 },
     action: { color: colors.sun }

@@ -13,7 +13,7 @@ import { FREE_NOTIFY_TIME } from "@/state/entitlement/premium";
 import TimePicker from "./TimePicker";
 
 const NotifyTime = () => {
-    const { t, clock, series } = useWording();
+    const { t, clock } = useWording();
     const isCramped = useIsCramped();
     const isPremium = useIsPremium();
     const [chosen, setChosen] = useSetting("notifyTime");
@@ -26,10 +26,9 @@ const NotifyTime = () => {
             <Row
                 testID="notify-time"
                 title={t("settings.notifyTime")}
-                detail={series([
-                    isCramped && shown,
-                    !isPremium && t("settings.notifyTimeLocked")
-                ])}
+                detail={[isCramped && shown, !isPremium && t("settings.notifyTimeLocked")]
+                    .filter(Boolean)
+                    .join("\n")}
                 aria-expanded={isPremium ? isOpen : undefined}
                 onPress={() => (isPremium ? setIsOpen(!isOpen) : router.push("/premium"))}
             >

@@ -11,7 +11,9 @@ const SkyLayer = ({ name, fadesIn }) => {
 
     useEffect(() => {
         if (!fadesIn) return;
+        let isShown = true;
         AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+            if (!isShown) return;
             const duration = isReduced ? 0 : FADE_MS;
             Animated.timing(opacity, {
                 toValue: 1,
@@ -19,6 +21,9 @@ const SkyLayer = ({ name, fadesIn }) => {
                 useNativeDriver: true
             }).start();
         });
+        return () => {
+            isShown = false;
+        };
     }, [fadesIn, opacity]);
 
     return (
