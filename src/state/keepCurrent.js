@@ -12,11 +12,17 @@ import { keepOnlySnapshots } from "./storage/snapshots";
 import { refreshDueAt } from "./weather/refreshTimes";
 import { attendToPlace, refreshIfDue } from "./weather/thunks";
 
+// "current" is only a default until onboarding is done: no position is read unasked.
+const selectFollowed = (state) => {
+    const key = selectActiveKey(state);
+    return key === CURRENT && !state.settings.onboarded ? null : key;
+};
+
 /** Keeps the store in step with the phone and the weather while the app is open. */
 export default function keepCurrent({ store, unread, save, publishSoon }) {
     const { dispatch, getState } = store;
     let timer;
-    let key;
+    let followed;
     let checks = 0;
 
     // No request is made until the phone has said whether it is online, and where.
@@ -30,9 +36,10 @@ export default function keepCurrent({ store, unread, save, publishSoon }) {
     };
 
     const attend = () => {
-        key = selectActiveKey(getState());
+        followed = selectFollowed(getState());
         // iOS can start the whole app, screens and all, just for a background refresh.
-        if (key === CURRENT && AppState.currentState !== "background") dispatch(locate());
+        if (followed === CURRENT && AppState.currentState !== "background")
+            dispatch(locate());
         dispatch(attendToPlace());
     };
 
@@ -51,7 +58,7 @@ export default function keepCurrent({ store, unread, save, publishSoon }) {
         armRefresh();
         // After this dispatch has ended, so that each action is saved as itself.
         Promise.resolve().then(() => {
-            if (!checks && selectActiveKey(getState()) !== key) attend();
+            if (!checks && selectFollowed(getState()) !== followed) attend();
         });
     };
 
