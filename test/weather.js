@@ -20,7 +20,7 @@ export const SETTINGS = {
     onboarded: true
 };
 
-export const FREE = { isPremium: false, productId: null, expiresAt: null };
+const FREE = { isPremium: false, productId: null, expiresAt: null };
 export const premiumUntil = (expiresAt) => ({
     isPremium: true,
     productId: "monthly",

@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 import { onboarded, seedStorage } from "./storage";
 
 /** The sorted ids of the items that `locator` holds. */
-export const itemsIn = (locator) =>
+const itemsIn = (locator) =>
     locator
         .getByTestId(/^item-/)
         .evaluateAll((items) =>

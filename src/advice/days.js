@@ -8,7 +8,8 @@ export const PERIODS = [
     { name: "afternoon", from: 12, to: 17 },
     { name: "evening", from: 18, to: 23 }
 ];
-export const [MORNING, AFTERNOON, EVENING] = PERIODS;
+const [MORNING] = PERIODS;
+export const [, AFTERNOON, EVENING] = PERIODS;
 
 const FORECAST_DAYS = 5;
 

@@ -1,4 +1,4 @@
-import { commonest, highest } from "@/utils/numbers";
+import { commonest, highest, peak } from "@/utils/numbers";
 import { addDays } from "@/utils/time";
 
 import { worstPrecipitation } from "./conditions";
@@ -52,12 +52,15 @@ const clothesTrend = (rows) => {
     );
     const end = after === -1 ? rows.length : after;
     const isEvenBefore = sides.slice(0, start).every((side) => side === 0);
+    const laterItems = [...new Set(items.slice(start, end))];
     return {
         kind: "change",
         item: first,
         firstDate: rows[0].date,
         lastEvenDate: isEvenBefore ? rows[start - 1].date : null,
-        laterItems: [...new Set(items.slice(start, end))],
+        laterItems,
+        isLighter: sides[start] < 0,
+        nearestItem: peak(laterItems, (item) => -sides[start] * mainWeight(item)),
         laterDates: column(rows.slice(start, end), "date"),
         lastsTheWeek: after === -1
     };

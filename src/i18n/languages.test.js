@@ -16,8 +16,7 @@ const PLURAL_FORMS = {
 };
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const PLACEHOLDER = /{{.*?}}/g;
-const NAMES =
-    /Weather Based Outfit|Open-Meteo\.com|GeoNames|Roboto|Feather|CC BY|UV|IP|km/g;
+const NAMES = /Open-Meteo\.com|GeoNames|Roboto|Feather|CC BY|UV|IP|km/g;
 
 const flatten = (texts, prefix = "") =>
     Object.entries(texts).flatMap(([key, value]) =>

@@ -8,6 +8,14 @@ const daysOf = (words, dates, today) =>
         "and"
     );
 
+// A list of three coats is too much to read half awake.
+const laterWear = ({ t, list }, { laterItems, nearestItem, isLighter }) => {
+    const wear = (item) => t(`week.wear.${item}`);
+    return laterItems.length < 3
+        ? list(laterItems.map(wear), "or")
+        : t(isLighter ? "week.orLighter" : "week.orWarmer", { wear: wear(nearestItem) });
+};
+
 const clothesSentence = (words, { clothes, isWholeWeek }, today) => {
     const { t } = words;
     if (clothes.kind === "mixed") return t("week.mixed");
@@ -18,13 +26,9 @@ const clothesSentence = (words, { clothes, isWholeWeek }, today) => {
         return t(isWholeWeek ? "week.steady" : "week.steadyAsKnown", { weather });
     }
 
-    const { firstDate, lastEvenDate, laterItems, laterDates, lastsTheWeek } = clothes;
+    const { firstDate, lastEvenDate, laterDates, lastsTheWeek } = clothes;
     const name = (date) => words.dayInSentence(date, today);
-    const wear = words.list(
-        laterItems.map((item) => t(`week.wear.${item}`)),
-        "or"
-    );
-    const values = { weather, wear, day: name(firstDate) };
+    const values = { weather, wear: laterWear(words, clothes), day: name(firstDate) };
     if (!lastsTheWeek) {
         return t("week.thenOn", { ...values, days: daysOf(words, laterDates, today) });
     }
