@@ -35,11 +35,14 @@ export default function keepCurrent({ store, unread, save, publishSoon }) {
             timer = setTimeout(() => dispatch(refreshIfDue()), Math.max(0, wait));
     };
 
-    const attend = () => {
+    const attend = ({ isWaking = false } = {}) => {
         followed = selectFollowed(getState());
+        // Choosing the current location has asked for a position already.
+        const needsPosition = isWaking || getState().device.positionStatus === "idle";
         // iOS can start the whole app, screens and all, just for a background refresh.
-        if (followed === CURRENT && AppState.currentState !== "background")
-            dispatch(locate());
+        const isSeen = AppState.currentState !== "background";
+        if (followed !== CURRENT) dispatch(deviceChanged({ positionStatus: "idle" }));
+        else if (needsPosition && isSeen) dispatch(locate());
         dispatch(attendToPlace());
     };
 
@@ -47,7 +50,7 @@ export default function keepCurrent({ store, unread, save, publishSoon }) {
         checks += 1;
         armRefresh();
         await Promise.all([dispatch(checkDevice()), dispatch(checkExpiry())]);
-        attend();
+        attend({ isWaking: true });
         checks -= 1;
         armRefresh();
         publishSoon();

@@ -1,5 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { snapshotFetched } from "./weather/slice";
+
 const slice = createSlice({
     name: "toast",
     initialState: null,
@@ -7,7 +9,12 @@ const slice = createSlice({
         /** `{ key, values }` to be worded when shown, or finished `{ text }`. */
         toastShown: (_, { payload }) => payload,
         toastDismissed: () => null
-    }
+    },
+    // "You are offline" must not stand over weather that has just arrived.
+    extraReducers: (builder) =>
+        builder.addCase(snapshotFetched, (toast) =>
+            toast?.isAboutFetching ? null : toast
+        )
 });
 
 export const { toastShown, toastDismissed } = slice.actions;

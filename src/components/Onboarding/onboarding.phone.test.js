@@ -26,6 +26,7 @@ test("with both permissions granted, it leads to Today even in the evening", asy
         "15°"
     ]);
     expect(phone.dialogs).toEqual(["location", "notifications"]);
+    expect(phone.positionReads).toHaveLength(1);
     expect(phone.requests).toEqual([spotOf(seoul)]);
     expect(pendingNotices()[0].at).toEqual(new Date("2026-11-11T07:00+09:00"));
 

@@ -98,6 +98,7 @@ describe("offline", () => {
         expectRequests(0);
         await setConnected(true);
         expectRequests(1);
+        expect(toastKey()).toBeNull();
     });
 
     test.each([true, null])(

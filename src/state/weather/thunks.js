@@ -27,7 +27,13 @@ const fetchWeather =
         const fail = ({ kind = "unreadable", status = null }) => {
             dispatch(requestFailed({ key, failure: { kind, status } }));
             if (isQuiet || selectActiveKey(getState()) !== key) return;
-            dispatch(toastShown({ key: `failure.${kind}`, values: { status } }));
+            dispatch(
+                toastShown({
+                    key: `failure.${kind}`,
+                    values: { status },
+                    isAboutFetching: true
+                })
+            );
         };
         if (!state.device.isOnline) return fail({ kind: "offline" });
 
