@@ -5,12 +5,17 @@ import Fact from "@/components/Common/Fact";
 import Label from "@/components/Common/Label";
 import layout from "@/components/Common/layout";
 import Garment from "@/components/Garment/Garment";
+import useTextScale from "@/hooks/useTextScale";
 import { useT } from "@/hooks/useWording";
+
+// A longer name wraps, and does not run to the edges of its card.
+const NAME_WIDTH = 102;
 
 /** `id` is null for an empty outer slot. With `isRow`, the words stand beside the drawing. */
 const GarmentCard = ({ slot, id, isRow }) => {
     const t = useT();
     const name = t(id ? `item.${id}` : "slot.noOuter");
+    const maxWidth = NAME_WIDTH * useTextScale();
     const title = <Label kind="note">{t(`slot.${slot}`)}</Label>;
     return (
         <Fact
@@ -20,7 +25,7 @@ const GarmentCard = ({ slot, id, isRow }) => {
         >
             {!isRow && title}
             <Garment id={id ?? "none"} size={74} />
-            <View style={isRow ? layout.fill : styles.name}>
+            <View style={isRow ? layout.fill : [styles.name, { maxWidth }]}>
                 {isRow && title}
                 <Label kind="control" style={!isRow && layout.centred}>
                     {name}
@@ -38,7 +43,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: 2,
         paddingVertical: 8
     },
-    name: { flexGrow: 1, alignSelf: "stretch", justifyContent: "center" }
+    name: { flexGrow: 1, width: "100%", justifyContent: "center" }
 });
 
 export default memo(GarmentCard);
