@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 
 import { sizes } from "@/utils/theme";
 
@@ -12,9 +12,12 @@ const Touchable = ({ role = "button", style, onPress, ...props }) => {
         event.preventDefault();
         onPress();
     };
+    // Phones know neither "pressed" nor "current", and browsers allow a button no other.
+    const isMarked = props["aria-pressed"] || props["aria-current"];
     return (
         <Pressable
             role={role}
+            aria-selected={(Platform.OS !== "web" && isMarked) || undefined}
             onPress={onPress}
             onKeyDown={NEEDS_SPACE_KEY.includes(role) ? onKeyDown : undefined}
             style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

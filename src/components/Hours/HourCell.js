@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
@@ -8,8 +8,6 @@ import { hourLabel, spokenHour } from "@/i18n/hourWords";
 import { colors, fonts } from "@/utils/theme";
 
 const DRAWING = 22;
-// A browser allows a button only the first; phones know only the second.
-const CHOSEN_STATE = Platform.OS === "web" ? "aria-pressed" : "aria-selected";
 
 const HourCell = ({ cell, words, sizes, drop, isChosen, onChoose }) => {
     const { hour, drawings } = cell;
@@ -17,7 +15,7 @@ const HourCell = ({ cell, words, sizes, drop, isChosen, onChoose }) => {
         <Touchable
             testID="hour"
             aria-label={spokenHour(words, cell)}
-            {...{ [CHOSEN_STATE]: isChosen }}
+            aria-pressed={isChosen}
             onPress={() => onChoose(hour.at)}
             style={[
                 styles.cell,

@@ -93,3 +93,10 @@ test("with location denied, Locations leads to the system's settings", async () 
     await tap("allow-location");
     expect(phone.hasOpenedSettings).toBe(true);
 });
+
+test("a screen reader hears which place is active", async () => {
+    await launchApp("/locations");
+    expect(
+        screen.getByRole("button", { name: "Seoul", selected: true })
+    ).toBeOnTheScreen();
+});
