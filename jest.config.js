@@ -20,7 +20,11 @@ const phone = (platform) => ({
     ...common,
     preset: `jest-expo/${platform}`,
     testMatch: [`**/*.phone.test.js`, `**/*.${platform}.test.js`],
-    setupFilesAfterEnv: [...common.setupFilesAfterEnv, "<rootDir>/test/setupPhone.js"]
+    setupFilesAfterEnv: [
+        ...common.setupFilesAfterEnv,
+        "<rootDir>/test/strictTheme.js",
+        "<rootDir>/test/setupPhone.js"
+    ]
 });
 
 module.exports = {

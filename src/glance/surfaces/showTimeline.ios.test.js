@@ -54,6 +54,17 @@ test("the widget gets every entry with its date, less the watch's list", async (
     expect(timeline[0].props).not.toHaveProperty("outfit");
 });
 
+test.each(CASES)("iOS can store each of the widget's props, for $name", async (each) => {
+    const leavesOf = (value) =>
+        value && typeof value === "object"
+            ? Object.values(value).flatMap(leavesOf)
+            : [value];
+    await showTimeline(each.entries);
+    const leaves = leavesOf(mockWidget.updateTimeline.mock.lastCall[0]);
+    expect(leaves).not.toContain(undefined);
+    expect(leaves).not.toContain(null);
+});
+
 test.each(CASES)(
     "the watch gets just the fields that it decodes, for $name",
     async (each) => {

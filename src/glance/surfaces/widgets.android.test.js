@@ -6,7 +6,7 @@ import { selectScene } from "@/state/selectors";
 import { sceneOf } from "@test/weather";
 
 import { expo as app } from "../../../app.json";
-import { CASES, NOW, snapshot, textsOf } from "./fixtures";
+import { CASES, NOW, nodesOf, snapshot, textsOf } from "./fixtures";
 import registerWidgets from "./registerWidgets";
 import showTimeline from "./showTimeline";
 
@@ -52,6 +52,14 @@ test.each(CASES)("both sizes render for $name, and open Today", async (each) => 
         clickAction: "OPEN_URI",
         clickActionData: { uri: "weather-outfit://today" }
     });
+});
+
+test.each(CASES)("no text is left in Android's black, for $name", async (each) => {
+    await showTimeline(each.entries);
+    const texts = nodesOf(drawn("Medium")).filter(({ props }) => props.text);
+    expect(texts.map(({ props }) => props.color)).toEqual(
+        each.medium.map(() => expect.stringMatching(/^#/))
+    );
 });
 
 test("a screen reader hears what the picture shows", async () => {

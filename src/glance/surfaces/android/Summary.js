@@ -12,6 +12,6 @@ const Summary = ({ entry }) => (
     </FlexWidget>
 );
 
-const styles = { summary: { flex: 2, width: 0 }, mark: { color: colors.warning } };
+const styles = { summary: { flex: 2, width: 0 }, mark: { color: colors.sun } };
 
 export default Summary;

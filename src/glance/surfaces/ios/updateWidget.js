@@ -7,13 +7,13 @@ import widgetLayout from "./widgetLayout";
 
 const widget = createWidget("OutfitWidget", widgetLayout);
 
-const { text, muted, ink, night, warning } = colors;
+const { text, muted, ink, night, sun } = colors;
 const colorsFor = (uvBand) => ({
     text,
     muted,
     ink,
     night,
-    warning,
+    sun,
     uv: uvColors[uvBand || "unknown"]
 });
 

@@ -72,7 +72,7 @@ const widgetLayout = (entry, environment) => {
             {text(entry.message, 15, 4)}
             {text(entry.item && entry.sky + " " + entry.temperature, 32, 1)}
             {text(entry.item && entry.emoji + " " + entry.item, 16, 2)}
-            {text(entry.mark, 11, 2, colors.warning)}
+            {text(entry.mark, 11, 2, colors.sun)}
         </VStack>
     );
 
