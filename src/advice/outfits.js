@@ -24,21 +24,24 @@ const adjustmentOf = (weather, day) => {
     return differs("outer") || differs("top") ? "windy" : null;
 };
 
+/** The hour or period that the clothes are explained by. */
+const basisOf = (weather, day) => ({
+    feelsLikeC: weather.feelsLikeC,
+    dressedForC: dressedFor(weather, day.coldSensitivity),
+    time: weather.time ?? null,
+    period: weather.name ?? null,
+    adjustment: adjustmentOf(weather, day)
+});
+
 /** Clothes for `weather` (an hour or a period), and accessories for `hours`. */
 const dress = (weather, hours, day) => {
-    const dressedForC = dressedFor(weather, day.coldSensitivity);
-    const effTempC = round(dressedForC);
+    const basis = basisOf(weather, day);
+    const effTempC = round(basis.dressedForC);
     return {
         ...clothesFor(effTempC),
-        ...accessoriesFor(hours, dressedForC, day.seasons, isAhead(day)),
+        ...accessoriesFor(hours, basis.dressedForC, day.seasons, isAhead(day)),
         effTempC,
-        basis: {
-            feelsLikeC: weather.feelsLikeC,
-            dressedForC,
-            time: weather.time ?? null,
-            period: weather.name ?? null,
-            adjustment: adjustmentOf(weather, day)
-        }
+        basis
     };
 };
 
@@ -84,17 +87,21 @@ export const allDayOutfit = (day) => {
     if (!day.periods.length) return null;
     const leaving = day.hours.filter(({ time }) => hourOf(time) === LEAVING_HOUR);
     const coldest = peak([...leaving, ...day.periods], (each) => -effOf(each, day));
+    const warmest = peak(day.periods, (period) => effOf(period, day));
     const periodTemps = day.periods.map((period) => effOf(period, day));
 
     const hours = day.hoursLeft.filter(isWaking);
     const base = dress(coldest, hours, day);
-    const top = topTowards(base.top, itemFor("top", Math.max(...periodTemps)));
+    const top = topTowards(base.top, itemFor("top", effOf(warmest, day)));
     const needsCover = base.top === "longSleeve" && top === "shortSleeve";
+    const outer = base.outer ?? (needsCover ? "cardigan" : null);
     const outfit = {
         ...base,
-        outer: base.outer ?? (needsCover ? "cardigan" : null),
+        outer,
         top,
-        bottom: itemFor("bottom", round(mean(periodTemps)))
+        bottom: itemFor("bottom", round(mean(periodTemps))),
+        // The coldest hour explains an outer layer, but not a top that is lighter.
+        basis: outer || top === base.top ? base.basis : basisOf(warmest, day)
     };
     return { ...withTip(outfit, hours, day), kind: "day" };
 };

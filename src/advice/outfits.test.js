@@ -131,6 +131,13 @@ describe("the line that explains the clothes", () => {
         expect(basisOf(allDayOutfit(day))).toBe(line);
     });
 
+    test.each([
+        [[24, 32, 28], "For 32° in the afternoon"],
+        [[24, 27, 25], "For 23° at 07:00"]
+    ])("on a day of %j, with no outer layer, explains the top", (means, line) => {
+        expect(basisOf(allDayOutfit(tomorrowWith(dayOfMeans(means, 23))))).toBe(line);
+    });
+
     test("on a period gives its feels-like", () => {
         const day = tomorrowWith(periodsFeel(10, 24, 15));
         expect(basisOf(periodOutfit(day, "afternoon"))).toBe("Feels like 24°");
