@@ -71,6 +71,17 @@ test("each wet hour is in one wet step, and each wet step starts and ends wet", 
     });
 });
 
+test("a wet tip starts and ends with a wet step", () => {
+    forEveryPlan(({ steps, outfit: { tip } }) => {
+        const wetSteps = steps.filter(({ kind }) => WET_KINDS.includes(kind));
+        const isWetTip = ["thunder", "ice", "snow", "rain"].includes(tip.kind);
+        // The plan leaves out the night, and a full one joins its last spells.
+        if (!isWetTip || tip.spell.from.slice(11) < "06" || steps.length === 5) return;
+        const times = ({ from, until }) => [from, until];
+        expect(wetSteps.map(times)).toContainEqual(times(tip.spell));
+    });
+});
+
 test("a dangerous hour always has its step", () => {
     forEveryPlan(({ steps, hours }) => {
         const has = (kind) => steps.some((step) => step.kind === kind);

@@ -25,15 +25,18 @@ const galeKey = (outfit, seasons) => {
 const sunKey = (outfit) => (carries(outfit, "hat") ? "sunHat" : "sun");
 const windKey = (outfit) => (outfit.outer ? "windOuter" : "wind");
 
-/** In order of importance: the first that any hour meets gives the tip. */
+/**
+ * In order of importance: the first that any hour meets gives the tip. A wet one `spans`
+ * its whole wet spell, so that nobody takes the end of the thunder for that of the rain.
+ */
 const WEATHER_TIPS = [
     { kind: "gale", test: isGale, key: galeKey },
-    { kind: "thunder", test: isThundery },
-    { kind: "ice", test: isWetWith("mix") },
+    { kind: "thunder", test: isThundery, spans: isWet },
+    { kind: "ice", test: isWetWith("mix"), spans: isWet },
     { kind: "heat", test: isDangerouslyHot },
     { kind: "cold", test: isDangerouslyCold },
-    { kind: "snow", test: isWetWith("snow") },
-    { kind: "rain", test: isWetWith("rain") },
+    { kind: "snow", test: isWetWith("snow"), spans: isWet },
+    { kind: "rain", test: isWetWith("rain"), spans: isWet },
     { kind: "sun", test: needsShade, key: sunKey },
     { kind: "wind", test: isWindy, key: windKey }
 ];
@@ -46,17 +49,18 @@ export const weatherTip = (outfit, hours, { outlook, seasons }) => {
     const rule = WEATHER_TIPS.find(({ test }) => hours.some(test));
     if (!rule) return null;
 
-    const { kind, test } = rule;
-    const key = rule.key?.(outfit, seasons) ?? kind;
+    const { kind, test, spans = test } = rule;
     // A spell is told whole, even where it reaches past the period or hour at hand.
     const [start, end] = [hours[0], hours.at(-1)];
     const day = outlook
         .hoursLeftOn(dateOf(start.time))
         .filter((hour) => isWaking(hour) || hour.at >= start.at);
-    const runs = runsOf(day, test).filter(
-        (run) => run[0].at <= end.at && run.at(-1).at >= start.at
+    const runs = runsOf(day, spans).filter((run) =>
+        run.some((hour) => start.at <= hour.at && hour.at <= end.at && test(hour))
     );
-    const spell = firstSpell(runs, test, outlook);
+    const key =
+        rule.key?.(outfit, seasons) ?? (runs[0].every(test) ? kind : `atTimes.${kind}`);
+    const spell = firstSpell(runs, spans, outlook);
     const isDryNow = start === outlook.present && !isWet(start);
     return { kind, key, spell, isDryNow };
 };

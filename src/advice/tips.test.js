@@ -31,9 +31,9 @@ const BY_RANK = [
         "Very strong wind from 22:00 to 23:00: hold on to your umbrella."
     ],
     [
-        20,
+        21,
         THUNDER,
-        "Thunderstorms from 20:00 to 21:00: take an umbrella and keep near shelter."
+        "Thunderstorms from 21:00 to 22:00: take an umbrella and keep near shelter."
     ],
     [18, ICE, "Sleet or ice from 18:00 to 19:00: wear boots that grip."],
     [
@@ -43,7 +43,7 @@ const BY_RANK = [
     ],
     [15, { feelsLikeC: -15 }, "Dangerous cold from 15:00 to 16:00: leave no skin bare."],
     [14, SNOW, "Snow from 14:00 to 15:00: wear boots and gloves."],
-    [12, RAIN, "Rain from 12:00 to 13:00: take an umbrella."],
+    [11, RAIN, "Rain from 11:00 to 12:00: take an umbrella."],
     [10, { uv: 6 }, "Strong sun from 10:00 to 11:00: wear sunscreen and a hat."],
     [8, { windKph: 31 }, "Strong wind from 08:00 to 09:00: button up."]
 ];
@@ -113,6 +113,25 @@ describe("a tip's times", () => {
     test("name a second spell", () => {
         expect(tipTomorrow([8, 9, RAIN], [18, 19, RAIN])).toBe(
             "Rain from 08:00 to 10:00, and again from 18:00: take an umbrella."
+        );
+    });
+
+    test.each([
+        [THUNDER, "Rain and some thunder from 13:00 to 18:00"],
+        [ICE, "Sleet or ice at times from 13:00 to 18:00"],
+        [SNOW, "Snow at times from 13:00 to 18:00"]
+    ])("span the whole wet spell around an hour of %j", (worst, opening) => {
+        const tip = tipTomorrow([13, 17, RAIN], [14, 14, worst]);
+        expect(tip.split(": ")[0]).toBe(opening);
+    });
+
+    test("do not end a morning's rain where it turns to snow", () => {
+        const day = dayWith("07:00", [
+            [10, 11, RAIN],
+            [12, 15, SNOW]
+        ]);
+        expect(tipOf(periodOutfit(day, "morning"))).toBe(
+            "Rain at times from 10:00 to 16:00: take an umbrella."
         );
     });
 

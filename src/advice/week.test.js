@@ -75,7 +75,7 @@ describe("the week summary", () => {
             "Jacket weather until tomorrow, then a coat or a heavy coat."
         ],
         [[15, 15, 10, 10, 15], "Jacket weather today, a coat Wednesday and Thursday."],
-        [[15, 6, 10, 2, 2], "Jacket weather today, a coat or warmer from tomorrow."],
+        [[15, 6, 10, 2, 2], "Jacket weather today, a coat or heavier from tomorrow."],
         [
             [2, 10, 6, 15, 15],
             "Padded-coat weather today, a heavy coat or lighter from tomorrow."

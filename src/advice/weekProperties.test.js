@@ -112,8 +112,8 @@ test("what the summary says to wear is what those rows show", () => {
                 weight
             ]);
             const shown = showing(later);
-            const limit = { lighter: shown.slice(-1), warmer: shown.slice(0, 1) };
-            const side = rest.match(/ or (lighter|warmer)/)?.[1];
+            const limit = { lighter: shown.slice(-1), heavier: shown.slice(0, 1) };
+            const side = rest.match(/ or (lighter|heavier)/)?.[1];
             expect(weightsIn(rest)).toEqual(limit[side] ?? shown);
         }
     });
