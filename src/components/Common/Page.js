@@ -5,6 +5,7 @@ import {
     StyleSheet,
     View
 } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useT } from "@/hooks/useWording";
 import { sizes } from "@/utils/theme";
@@ -16,10 +17,13 @@ import layout from "./layout";
 /** A plain screen: a title, perhaps a way back, and contents clear of the keyboard. */
 const Page = ({ title, onBack, footer, children }) => {
     const t = useT();
+    const { top } = useSafeAreaInsets();
     return (
         <KeyboardAvoidingView
             behavior="padding"
             enabled={Platform.OS === "android"}
+            // The page measures itself from below the status bar, the keyboard from above.
+            keyboardVerticalOffset={top}
             style={layout.fill}
         >
             <View style={[styles.bar, onBack && styles.barWithBack]}>
