@@ -4,15 +4,12 @@ const TARGETS = `a, input, button,
     [role=button], [role=tab], [role=radio], [role=switch], [role=slider]`;
 const THUMB = 44;
 
-// The bar is 4.5:1, not 7:1. An hour or a row is spoken as "9 degrees", not as its "9°".
-const WAIVED = ["color-contrast-enhanced", "label-content-name-mismatch"];
-
-// Also those that axe leaves off by default.
+// Also those that axe leaves off by default, but for 7:1 contrast: the bar is 4.5:1.
 const RULES = axe
     .getRules()
     .filter(({ tags }) => !tags.includes("deprecated"))
     .map(({ ruleId }) => ruleId)
-    .filter((id) => !WAIVED.includes(id));
+    .filter((id) => id !== "color-contrast-enhanced");
 
 export const axeFaults = async (page) => {
     if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);

@@ -50,12 +50,14 @@ test("a drawing marks only the hours of plan steps", () => {
     ]);
 });
 
-test("an hour is spoken without the figures that are unknown", () => {
+test("an hour is spoken as it is written, and then says what its chance is of", () => {
     const weather = during(
         [9, 9, { uv: 2.5, ...RAIN }],
         [10, 10, { uv: null, precipProb: null }]
     );
     const [known, unknown] = cellsOf(outlookOf(inSeoul("09:00"), weather));
-    expect(spokenHour(words, known)).toMatch(/^Now, 15 degrees, .*80%.*, UV 3$/);
-    expect(spokenHour(words, unknown)).toBe("10:00, 15 degrees");
+    expect(spokenHour(words, known)).toBe(
+        "Now, 15°, 80%, UV 3, 80% chance of rain or snow"
+    );
+    expect(spokenHour(words, unknown)).toBe("10:00, 15°, UV unknown");
 });

@@ -1,4 +1,4 @@
-import { spokenRow, weekText } from "@/i18n/weekWords";
+import { weekText } from "@/i18n/weekWords";
 
 import {
     ICE,
@@ -54,11 +54,11 @@ describe("a row", () => {
         expect(tomorrow).toMatchObject({ precipProb: 80, sky: { condition: "rain" } });
     });
 
-    test("with no hours reads No forecast", () => {
+    test("with no hours has no figures and no outfit", () => {
         const rows = rowsAt("07:00", (_, day) => (day === 2 ? null : {}));
         expect(rows).toHaveLength(5);
         expect(rows[2]).toMatchObject({ minC: null, maxC: null, feelsDifferent: false });
-        expect(spokenRow(words, rows[2], MONDAY)).toBe("Wednesday, 11 Nov, No forecast");
+        expect(rows[2].outfit).toBeNull();
     });
 });
 

@@ -8,12 +8,14 @@ export const hourLabel = (words, { hour, isNow, startsDay }) => {
         : words.shortClock(clockOf(hour.time));
 };
 
-export const spokenHour = (words, { hour, isNow, startsDay, uv }) =>
-    words.series([
-        startsDay && words.date(dateOf(hour.time), "weekday"),
-        isNow ? words.t("period.now") : words.time(hour.time),
-        words.spokenTemp(hour.tempC),
-        hour.precipProb !== null &&
-            words.t("weather.chance", { chance: words.percent(hour.precipProb) }),
-        uv !== null && words.uvIndex(uv)
+/** Starts with the cell's own words, which are what someone says to voice control. */
+export const spokenHour = (words, cell) => {
+    const { tempC, precipProb } = cell.hour;
+    return words.series([
+        hourLabel(words, cell),
+        words.temp(tempC),
+        precipProb !== null && words.percent(precipProb),
+        words.uvIndex(cell.uv ?? words.t("unknown")),
+        precipProb > 0 && words.spokenChance(precipProb)
     ]);
+};

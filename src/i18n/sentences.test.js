@@ -21,7 +21,7 @@ import { headerLines } from "./headerWords";
 import { hourLabel, spokenHour } from "./hourWords";
 import { LANGUAGES } from "./languages";
 import { loadLanguage } from "./translator";
-import { spokenRow, weekText } from "./weekWords";
+import { spokenSky, spokenTemperatures, weekText } from "./weekWords";
 
 const BROKEN = /[a-z]\.[a-zA-Z]{2}|{{|NaN|null|undefined|Invalid|\[object|(?<!\d)-0\b/;
 
@@ -52,7 +52,7 @@ const weekSentences = (words, { outlook, settings }) => {
     const rows = weekRows(outlook, settings);
     return [
         weekText(words, weekSummary(rows), outlook.today),
-        ...rows.map((row) => spokenRow(words, row, outlook.today)),
+        ...rows.flatMap((row) => [spokenSky(words, row), spokenTemperatures(words, row)]),
         ...stripOf(next24Hours(outlook), [], outlook).flatMap((cell) => [
             hourLabel(words, cell),
             spokenHour(words, cell)

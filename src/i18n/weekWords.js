@@ -1,5 +1,3 @@
-import { itemsOf } from "@/advice/wardrobe";
-
 import { capitalize } from "./wording";
 
 const daysOf = (words, dates, today) =>
@@ -59,20 +57,15 @@ export const weekText = (words, summary, today) =>
         .map(capitalize)
         .join(words.t("list.sentenceSeparator"));
 
-/** A Forecast row in one stop, for a screen reader. */
-export const spokenRow = (words, row, today) => {
-    const { t, spokenTemp } = words;
-    const day = [words.dayName(row.date, today), words.date(row.date, "dayMonth")];
-    if (!row.outfit) return words.series([...day, t("weather.noForecast")]);
-    return words.series([
-        ...day,
-        t(`sky.${row.sky.condition}`),
-        row.precipProb !== null &&
-            t("weather.chance", { chance: words.percent(row.precipProb) }),
+/** What a Forecast row's icon and chance show, for a screen reader. */
+export const spokenSky = (words, { sky, precipProb }) =>
+    words.series([words.t(`sky.${sky.condition}`), words.spokenChance(precipProb)]);
+
+/** What a Forecast row's bar shows, for a screen reader. */
+export const spokenTemperatures = ({ t, series, spokenTemp, spokenRange }, row) =>
+    series([
         t("header.low", { temp: spokenTemp(row.minC) }),
         t("header.high", { temp: spokenTemp(row.maxC) }),
         row.feelsDifferent &&
-            t("header.feels", { range: words.spokenRange(row.feelsMinC, row.feelsMaxC) }),
-        words.items(itemsOf(row.outfit))
+            t("header.feels", { range: spokenRange(row.feelsMinC, row.feelsMaxC) })
     ]);
-};

@@ -5,18 +5,17 @@ import Heading from "@/components/Common/Heading";
 import Label from "@/components/Common/Label";
 import layout from "@/components/Common/layout";
 import Drawings from "@/components/Outfit/Drawings";
-import useIsCramped from "@/hooks/useIsCramped";
 import { useWording } from "@/hooks/useWording";
 import { tipText } from "@/i18n/adviceWords";
 import { colors } from "@/utils/theme";
 
-const PeriodColumn = ({ name, outfit }) => {
+const PeriodColumn = ({ name, outfit, isAbreast }) => {
     const words = useWording();
     const dimmed = outfit?.tip.kind === "over" && styles.dimmed;
     return (
         <View
             testID={`period-${name}`}
-            style={[layout.glass, styles.column, !useIsCramped() && layout.fill]}
+            style={[layout.glass, styles.column, isAbreast && layout.fill]}
         >
             <Heading level={2} kind="control" style={dimmed}>
                 {words.t(`period.${name}`)}

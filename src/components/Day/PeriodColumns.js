@@ -8,13 +8,22 @@ import useIsCramped from "@/hooks/useIsCramped";
 
 import PeriodColumn from "./PeriodColumn";
 
-const PeriodColumns = ({ day }) => (
-    <View style={[layout.stack, !useIsCramped() && styles.abreast]}>
-        {PERIODS.map(({ name }) => (
-            <PeriodColumn key={name} name={name} outfit={periodOutfit(day, name)} />
-        ))}
-    </View>
-);
+const PeriodColumns = ({ day }) => {
+    // Any narrower, and a column holds one word a line.
+    const isAbreast = !useIsCramped(360);
+    return (
+        <View style={[layout.stack, isAbreast && styles.abreast]}>
+            {PERIODS.map(({ name }) => (
+                <PeriodColumn
+                    key={name}
+                    name={name}
+                    outfit={periodOutfit(day, name)}
+                    isAbreast={isAbreast}
+                />
+            ))}
+        </View>
+    );
+};
 
 const styles = StyleSheet.create({
     abreast: { flexDirection: "row" }

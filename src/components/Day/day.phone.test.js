@@ -91,6 +91,12 @@ test("a row opens Day Detail, whose way back is Forecast", async () => {
     expect(screen).toHavePathname("/forecast");
 });
 
+test("a row with no hours reads No forecast", async () => {
+    phone.weather = (_, day) => (day === 2 ? null : {});
+    await launchApp("/forecast");
+    expect(textsOf("day-row")[2]).toBe("Thursday12 Nov––No forecast");
+});
+
 test.each(["2026-11-09", "2026-11-15", "soon"])(
     "Day Detail for %s is outside the forecast",
     async (date) => {

@@ -1,6 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 
+import { useWording } from "@/hooks/useWording";
 import { colors } from "@/utils/theme";
 
 const colorOf = (celsius) => {
@@ -10,18 +11,24 @@ const colorOf = (celsius) => {
 };
 
 /** A day's span on the week's `scale`. */
-const RangeBar = ({ minC, maxC, scale }) => (
-    <View style={styles.track}>
-        <View style={{ flexGrow: minC - scale.minC }} />
-        <LinearGradient
-            colors={[colorOf(minC), colorOf(maxC)]}
-            start={[0, 0.5]}
-            end={[1, 0.5]}
-            style={[styles.span, { flexGrow: maxC - minC }]}
-        />
-        <View style={{ flexGrow: scale.maxC - maxC }} />
-    </View>
-);
+const RangeBar = ({ minC, maxC, scale }) => {
+    const { wholeDegrees } = useWording();
+    // By the figures beside it, so that two days that read alike also look alike.
+    const between = (from, to) => ({ flexGrow: wholeDegrees(to) - wholeDegrees(from) });
+    return (
+        <View style={styles.track}>
+            <View style={between(scale.minC, minC)} />
+            <LinearGradient
+                testID="day-span"
+                colors={[colorOf(minC), colorOf(maxC)]}
+                start={[0, 0.5]}
+                end={[1, 0.5]}
+                style={[styles.span, between(minC, maxC)]}
+            />
+            <View style={between(maxC, scale.maxC)} />
+        </View>
+    );
+};
 
 const THICKNESS = 6;
 

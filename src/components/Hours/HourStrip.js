@@ -1,8 +1,10 @@
 import { memo, useMemo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
 
 import { isWaking } from "@/advice/days";
 import layout from "@/components/Common/layout";
+import useColumnWidth from "@/hooks/useColumnWidth";
 import useTextScale from "@/hooks/useTextScale";
 import { useWording } from "@/hooks/useWording";
 
@@ -14,7 +16,12 @@ import useSidewaysScroll from "./useSidewaysScroll";
 const HourStrip = ({ cells, chosen, opensAtMorning, onChoose }) => {
     const words = useWording();
     const textScale = useTextScale();
-    const sizes = useMemo(() => stripSizes(textScale), [textScale]);
+    const columnWidth = useColumnWidth();
+    const uses24Hours = useSelector((state) => state.device.uses24Hours);
+    const sizes = useMemo(
+        () => stripSizes({ columnWidth, textScale, uses24Hours }),
+        [columnWidth, textScale, uses24Hours]
+    );
     const drops = useMemo(
         () =>
             dropsOf(

@@ -1,10 +1,18 @@
+import { sizes } from "@/utils/theme";
+
+// Half a cell at the edge shows that the strip scrolls.
+const cellWidthIn = (stripWidth, leastWidth) =>
+    stripWidth / (Math.floor(stripWidth / leastWidth - 0.5) + 0.5);
+
 /** The strip's measures in points. The curve is drawn across the cells, so both use these. */
-export const stripSizes = (textScale) => {
+export const stripSizes = ({ columnWidth, textScale, uses24Hours }) => {
+    // "오전 10시" needs more room than "10:00".
+    const leastWidth = (uses24Hours ? 52 : 62) * textScale;
     const labelHeight = 24 * textScale;
     const tempHeight = 22 * textScale;
     const rise = 22;
     return {
-        cellWidth: 57 * textScale,
+        cellWidth: cellWidthIn(columnWidth - 2 * sizes.gutter, leastWidth),
         labelHeight,
         tempHeight,
         rise,
