@@ -1,7 +1,7 @@
 import { Roboto_300Light } from "@expo-google-fonts/roboto/300Light";
 import { Roboto_400Regular } from "@expo-google-fonts/roboto/400Regular";
 import { Roboto_500Medium } from "@expo-google-fonts/roboto/500Medium";
-import iconFont from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf";
+import Feather from "@expo/vector-icons/Feather";
 import { useFonts } from "expo-font";
 
 /** True once text can be drawn. If a font fails, the system's will do. */
@@ -10,7 +10,7 @@ export default function useAppFonts() {
         "Roboto-Light": Roboto_300Light,
         "Roboto-Regular": Roboto_400Regular,
         "Roboto-Medium": Roboto_500Medium,
-        Feather: iconFont
+        ...Feather.font
     });
     return isLoaded || Boolean(error);
 }

@@ -1,21 +1,15 @@
-import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json";
-import { StyleSheet, Text } from "react-native";
+import Feather from "@expo/vector-icons/Feather";
 
 import { colors } from "@/utils/theme";
 
-// The font is loaded with the app's own, so the library's loader need not run per icon.
 const Icon = ({ name, size = 20, color = colors.text }) => (
-    <Text
+    <Feather
         aria-hidden
-        allowFontScaling={false}
-        style={[styles.icon, { minWidth: size, fontSize: size, color }]}
-    >
-        {String.fromCodePoint(glyphs[name])}
-    </Text>
+        name={name}
+        size={size}
+        color={color}
+        style={{ minWidth: size }}
+    />
 );
-
-const styles = StyleSheet.create({
-    icon: { fontFamily: "Feather", userSelect: "none" }
-});
 
 export default Icon;
