@@ -4,20 +4,19 @@ import regular from "@fontsource/roboto/files/roboto-latin-400-normal.woff2";
 import medium from "@fontsource/roboto/files/roboto-latin-500-normal.woff2";
 
 // The Latin cuts are a seventh of the size, and the browser swaps them in by itself.
-const FACES = {
-    "Roboto-Light": light,
-    "Roboto-Regular": regular,
-    "Roboto-Medium": medium
-};
+const FACES = [
+    ["Roboto-Light", light, "swap"],
+    ["Roboto-Regular", regular, "swap"],
+    ["Roboto-Medium", medium, "swap"],
+    ...Object.entries(Feather.font)
+];
 
-const loadFace = ([name, url]) => {
-    const face = new FontFace(name, `url("${url}")`, { display: "swap" });
+for (const [name, url, display = "block"] of FACES) {
+    const face = new FontFace(name, `url("${url}")`, { display });
     document.fonts.add(face);
-    return face.load();
-};
-
-// Fetched now, they are there for the first layout. If not, the system's font will do.
-Promise.allSettled([...Object.entries(FACES).map(loadFace), Feather.loadFont()]);
+    // Fetched now, they are there for the first layout. If not, the system's font will do.
+    face.load().catch(() => {});
+}
 
 /** A page has no splash to hold, so the outfit does not wait for its fonts. */
 export default function useAppFonts() {

@@ -1,4 +1,4 @@
-import "intl-pluralrules";
+import "./pluralRules";
 
 import { lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 import { createInstance } from "i18next";

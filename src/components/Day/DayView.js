@@ -2,8 +2,7 @@ import { useCallback } from "react";
 import { View } from "react-native";
 
 import layout from "@/components/Common/layout";
-import HourStrip from "@/components/Hours/HourStrip";
-import Plan from "@/components/Hours/Plan";
+import DayHours from "@/components/Hours/DayHours";
 import SeasonBanner from "@/components/Outfit/SeasonBanner";
 import useAfterPaint from "@/hooks/useAfterPaint";
 
@@ -45,17 +44,17 @@ const DayView = ({ outlook, date, first, isDetail, choice, onChoose, cards }) =>
             {day.seasons.map((season) => (
                 <SeasonBanner key={season.id} season={season} />
             ))}
-            {hasPainted && advice.strip.length > 0 && (
-                <HourStrip
-                    key={date}
-                    cells={advice.strip}
-                    chosen={typeof chosen === "number" ? chosen : null}
-                    opensAtMorning={first === "day"}
+            {hasPainted && (
+                <DayHours
+                    day={day}
+                    outfit={advice.outfit}
+                    hours={advice.hours}
+                    chosen={chosen}
                     onChoose={chooseHour}
-                />
+                >
+                    {isDetail && <PeriodColumns day={day} />}
+                </DayHours>
             )}
-            {hasPainted && isDetail && <PeriodColumns day={day} />}
-            {hasPainted && <Plan change={advice.change} steps={advice.steps} />}
         </>
     );
 };

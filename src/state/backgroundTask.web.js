@@ -1,2 +1,0 @@
-// A closed browser tab runs nothing.
-export default function setUpBackgroundTask() {}
