@@ -14,8 +14,11 @@ export async function startClock(page) {
         },
         /** Moves on, and fires the timers that fall due. */
         async pass(duration) {
+            // A request that began between the two moves would time out at once.
+            await page.clock.pauseAt(clock.now);
             await clock.set(clock.now + duration);
             await page.clock.fastForward(duration);
+            await page.clock.resume();
         }
     };
     await clock.set(START);
