@@ -1,13 +1,17 @@
 import { JACKET } from "./support/app";
 import { layoutFaults } from "./support/layoutFaults";
-import { town } from "./support/places";
+import { SEOUL, town } from "./support/places";
 import { faults } from "./support/provider";
-import { readStored } from "./support/storage";
+import { readStored, record, writeStored } from "./support/storage";
 import { expect, test } from "./support/test";
 
 const FAMILY = "👨‍👩‍👧";
 
-test.beforeEach(({ app }) => app.open("/locations"));
+test.beforeEach(async ({ app, provider }) => {
+    await app.open("/locations");
+    // A fault that is meant for the search must not meet the launch's forecast.
+    await expect.poll(() => provider.forecasts).toHaveLength(1);
+});
 
 test("a city is found however it is typed", async ({ app }) => {
     const queries = {
@@ -121,6 +125,19 @@ test("adding a saved place again selects it", async ({ app }) => {
     await expect(app.get("place-row")).toHaveCount(2);
     await app.button("Back").click();
     await expect(app.get("place-name")).toHaveText("Seoul");
+});
+
+test("fifty places are all listed, and one more is refused", async ({ app, page }) => {
+    const places = Array.from({ length: 50 }, (_, lat) => ({
+        ...SEOUL,
+        id: `${lat}`,
+        lat
+    }));
+    await writeStored(page, "places", record(places));
+    await page.reload();
+    await app.addCity("Lyon");
+    await expect(app.get("toast")).toContainText("at most 50 places");
+    await expect(app.get("place-row")).toHaveCount(50);
 });
 
 test("deleting a place deletes its weather", async ({ app, page }) => {

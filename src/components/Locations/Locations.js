@@ -6,6 +6,7 @@ import Label from "@/components/Common/Label";
 import LinkRow from "@/components/Common/LinkRow";
 import Page from "@/components/Common/Page";
 import Section from "@/components/Common/Section";
+import useAfterPaint from "@/hooks/useAfterPaint";
 import { useT } from "@/hooks/useWording";
 import { checkLocationPermission } from "@/state/device/thunks";
 import { addPlace, choosePlace } from "@/state/places/thunks";
@@ -16,6 +17,8 @@ import CurrentLocationRow from "./CurrentLocationRow";
 import PlaceRow from "./PlaceRow";
 import PlaceSearchBox from "./PlaceSearchBox";
 
+const SCREENFUL = 12;
+
 const leave = () => goBack("/today");
 
 const Locations = () => {
@@ -24,6 +27,8 @@ const Locations = () => {
     const places = useSelector((state) => state.places);
     const activeKey = useSelector(selectActiveKey);
     const isDenied = useSelector((state) => state.device.locationPermission === "denied");
+    // Places below the screen's edge follow a frame later.
+    const drawn = useAfterPaint() ? places : places.slice(0, SCREENFUL);
 
     useEffect(() => {
         dispatch(checkLocationPermission());
@@ -50,7 +55,7 @@ const Locations = () => {
                     isHidden={isDenied}
                     onChosen={leave}
                 />
-                {places.map((place) => (
+                {drawn.map((place) => (
                     <PlaceRow
                         key={place.id}
                         place={place}
