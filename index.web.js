@@ -1,8 +1,10 @@
 // Fast Refresh needs this to be the first import.
 import "@expo/metro-runtime";
-// Installs the loader behind `import()`, which a saved language needs at once.
+// Installs the loader behind `import()`, which a saved language needs at once. With a
+// name taken from it, this import would be lazy.
 import "expo";
 
+import Routes from "@/components/App/Routes";
 import { openingRoute } from "@/hooks/useOpeningDay";
 import { selectPlaceZone } from "@/state/selectors";
 import { whenLoaded } from "@/state/store";
@@ -16,5 +18,6 @@ whenLoaded().then(({ store }) => {
             openingRoute(Date.now(), selectPlaceZone(store.getState()))
         );
     }
-    require("expo-router/entry");
+    // The router's own entry draws the first screen in slices, which only makes it later.
+    require("expo").registerRootComponent(Routes);
 });
