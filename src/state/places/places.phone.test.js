@@ -126,6 +126,7 @@ describe("while a request runs", () => {
         await dispatch(choosePlace("busan"));
         await perform(answer);
         expect(shownTemperature()).toBe(25);
+        expect(stored("snapshot/seoul").locationKey).toBe("seoul");
         await dispatch(choosePlace("seoul"));
         expect(shownTemperature()).toBe(15);
         expect(phone.requests).toHaveLength(2);

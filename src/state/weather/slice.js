@@ -37,7 +37,7 @@ const slice = createSlice({
             weather.requests[key] = { attemptedAt, failure };
         },
         snapshotFetched: (weather, { payload: { key, snapshot } }) => {
-            weather.snapshots[key] = snapshot;
+            weather.snapshots[key] = { ...snapshot, locationKey: key };
             weather.requests[key] = { attemptedAt: requestOf(weather, key).attemptedAt };
         },
         weatherDropped: drop
