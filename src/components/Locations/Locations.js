@@ -17,7 +17,7 @@ import CurrentLocationRow from "./CurrentLocationRow";
 import PlaceRow from "./PlaceRow";
 import PlaceSearchBox from "./PlaceSearchBox";
 
-const SCREENFUL = 12;
+const SCREENFUL = 10;
 
 const leave = () => goBack("/today");
 
