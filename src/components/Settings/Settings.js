@@ -27,7 +27,6 @@ const Settings = () => {
     return (
         <Page title={t("tab.settings")}>
             <LinkRow
-                testID="open-locations"
                 title={t("places.title")}
                 onPress={() => router.push("/locations")}
             />
