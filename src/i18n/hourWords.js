@@ -2,7 +2,7 @@ import { clockOf, dateOf } from "@/utils/time";
 
 /** The head of a strip cell. The weekday marks where the day changes. */
 export const hourLabel = (words, { hour, isNow, startsDay }) => {
-    if (isNow) return words.t("weather.nowShort");
+    if (isNow) return words.t("forecast.nowShort");
     return startsDay
         ? words.date(dateOf(hour.time), "weekdayShort")
         : words.shortClock(clockOf(hour.time));

@@ -27,7 +27,7 @@ export default function numberWords(t, unit) {
             t("range.words", { from: spokenTemp(from), to: spokenTemp(to) }),
         percent,
         spokenChance: (value) =>
-            value === null ? null : t("weather.chance", { chance: percent(value) }),
+            value === null ? null : t("forecast.chance", { chance: percent(value) }),
         uvIndex: (index) => t("uv.index", { index: index ?? UNKNOWN }),
         uvBadge: ({ index, band }) => t(`uv.${band}`, { index: index ?? UNKNOWN })
     };

@@ -20,8 +20,8 @@ const DayDetail = () => {
 
     if (outlook && !forecastDates(outlook.today).includes(date)) {
         return (
-            <Message icon="calendar" level={1} title={t("weather.outsideForecast")}>
-                <Button title={t("weather.toForecast")} onPress={toForecast} />
+            <Message icon="calendar" level={1} title={t("forecast.outsideForecast")}>
+                <Button title={t("forecast.toForecast")} onPress={toForecast} />
             </Message>
         );
     }

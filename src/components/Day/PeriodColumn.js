@@ -40,7 +40,7 @@ const PeriodColumn = ({ name, outfit, isAbreast }) => {
                     </Label>
                 </>
             ) : (
-                <Label kind="note">{words.t("weather.noForecast")}</Label>
+                <Label kind="note">{words.t("forecast.noForecast")}</Label>
             )}
         </View>
     );

@@ -14,7 +14,7 @@ const ShownOutfit = ({ outfit, swing, first, onBack }) => {
     if (!outfit) {
         return (
             <View testID="outfit" style={[layout.glass, styles.missing]}>
-                <Label kind="lead">{words.t("weather.noForecast")}</Label>
+                <Label kind="lead">{words.t("forecast.noForecast")}</Label>
             </View>
         );
     }
@@ -39,7 +39,7 @@ const ShownOutfit = ({ outfit, swing, first, onBack }) => {
                                 style={styles.back}
                             >
                                 <Label kind="control" style={styles.backTitle}>
-                                    {words.t(`weather.backTo.${first}`)}
+                                    {words.t(`forecast.backTo.${first}`)}
                                 </Label>
                             </Touchable>
                         )}

@@ -68,7 +68,7 @@ const DayRow = ({ row, today, scale }) => {
                     </Label>
                 </View>
             ) : (
-                <Label kind="note">{words.t("weather.noForecast")}</Label>
+                <Label kind="note">{words.t("forecast.noForecast")}</Label>
             )}
         </Touchable>
     );

@@ -24,7 +24,7 @@ const Week = ({ outlook }) => {
             <Label kind="headline" testID="week-summary" style={styles.summary}>
                 {summary
                     ? weekText(words, summary, outlook.today)
-                    : words.t("weather.noForecast")}
+                    : words.t("forecast.noForecast")}
             </Label>
             {rows.map((row) => (
                 <DayRow key={row.date} row={row} today={outlook.today} scale={scale} />

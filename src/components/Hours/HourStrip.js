@@ -37,7 +37,7 @@ const HourStrip = ({ cells, chosen, opensAtMorning, onChoose }) => {
         <ScrollView
             horizontal
             role="group"
-            aria-label={words.t("weather.hourly")}
+            aria-label={words.t("forecast.hourly")}
             showsHorizontalScrollIndicator={false}
             style={[layout.glass, styles.strip]}
             {...scrolling}

@@ -1,7 +1,19 @@
 import "moment/locale/ko";
 
 import advice from "./advice.json";
+import day from "./day.json";
+import formats from "./formats.json";
+import places from "./places.json";
 import screens from "./screens.json";
+import status from "./status.json";
 import words from "./words.json";
 
-export default { ...words, ...advice, ...screens };
+export default {
+    ...formats,
+    ...words,
+    ...advice,
+    ...day,
+    ...places,
+    ...screens,
+    ...status
+};
