@@ -36,6 +36,14 @@ const WARDROBE = [
     accessory("warmHat", "🧢", -Infinity, -5),
     accessory("thermals", "🧦", -Infinity, -5),
 
+    // Worn only in another item's place.
+    top("hoodie", "🧥", Infinity, -Infinity),
+    bottom("skirt", "👗", Infinity, -Infinity),
+    bottom("trousers", "👖", Infinity, -Infinity),
+    bottom("skirtAndTights", "👗", Infinity, -Infinity),
+    unbanded("sunglasses", "🕶️"),
+    unbanded("cap", "🧢"),
+
     unbanded("umbrella", "☂️"),
     unbanded("raincoat", "🧥"),
     unbanded("boots", "🥾"),

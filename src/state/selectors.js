@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
+import { wearerOf } from "@/advice/wearer";
 import createWording from "@/i18n/wording";
 import { sourceName } from "@/services/WeatherSource";
 
@@ -8,6 +9,14 @@ import { CURRENT } from "./places/slice";
 const NO_REQUEST = {};
 
 export const selectSettings = (state) => state.settings;
+
+/** The same value until a setting that the advice reads is changed. */
+export const selectWearer = createSelector([selectSettings], wearerOf, {
+    memoize: lruMemoize,
+    memoizeOptions: {
+        resultEqualityCheck: (last, next) => JSON.stringify(last) === JSON.stringify(next)
+    }
+});
 
 /** A saved place's id, "current", or null when there is no place to show. */
 export const selectActiveKey = ({ settings, places, device, weather }) => {

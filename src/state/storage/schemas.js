@@ -1,6 +1,7 @@
 import { getLocales } from "expo-localization";
 import * as v from "valibot";
 
+import { SWAPS } from "@/advice/swaps";
 import { LANGUAGE_CODES, preferredLanguage } from "@/i18n/languages";
 import { SAMPLE_OUTCOMES, SAMPLE_WEEKS } from "@/services/sampleChoices";
 import { FREE_NOTIFY_TIME, NOTIFY_TIMES } from "@/state/entitlement/premium";
@@ -23,15 +24,28 @@ const zone = v.custom(isKnownZone);
 
 const regionalUnit = () => (getLocales()[0].temperatureUnit === "fahrenheit" ? "F" : "C");
 
+const HOURS = [...Array(24).keys()];
+
+const knownSwaps = (swaps) =>
+    Object.fromEntries(
+        Object.entries(SWAPS)
+            .filter(([id, choices]) => choices.includes(swaps[id]))
+            .map(([id]) => [id, swaps[id]])
+    );
+
 export const settingsSchema = v.looseObject({
     language: oneOf(LANGUAGE_CODES, () => preferredLanguage(getLocales())),
     unit: oneOf(["C", "F"], regionalUnit),
     coldSensitivity: oneOf([-2, -1, 0, 1, 2], 0),
+    leaveHour: oneOf(HOURS, 7),
+    homeHour: oneOf(HOURS, 0),
+    swaps: v.fallback(v.pipe(v.looseObject({}), v.transform(knownSwaps)), {}),
     notifyEnabled: flag(false),
     notifyTime: oneOf(NOTIFY_TIMES, FREE_NOTIFY_TIME),
     alertsPollen: flag(true),
     alertsRain: flag(true),
     alertsTyphoon: flag(true),
+    seasonsEverywhere: v.fallback(v.array(v.string()), []),
     activeLocationId: v.fallback(text, CURRENT),
     onboarded: flag(false),
     sampleWeek: oneOf(SAMPLE_WEEKS),
