@@ -1,8 +1,8 @@
 import "expo-router/entry";
 
-import registerWidgets from "@/glance/surfaces/registerWidgets";
-import setUpBackgroundTask from "@/state/backgroundTask";
-import { whenLoaded } from "@/state/store";
+import setUpBackgroundTask from "@/runtime/backgroundTask";
+import { whenLoaded } from "@/runtime/store";
+import registerWidgets from "@/runtime/widgets/registerWidgets";
 
 setUpBackgroundTask();
 registerWidgets();

@@ -6,8 +6,8 @@ import "expo";
 
 import Routes from "@/components/App/Routes";
 import { openingRoute } from "@/hooks/useOpeningDay";
+import { whenLoaded } from "@/runtime/store";
 import { selectPlaceZone } from "@/state/selectors";
-import { whenLoaded } from "@/state/store";
 
 whenLoaded().then(({ store }) => {
     // Settled before the router starts, so that launch draws one screen and not two.

@@ -1,7 +1,7 @@
 import { act, cleanupAsync } from "@testing-library/react-native/pure";
 
-import createRuntime from "@/state/createRuntime";
-import keepCurrent from "@/state/keepCurrent";
+import createRuntime from "@/runtime/createRuntime";
+import keepCurrent from "@/runtime/keepCurrent";
 import { selectSnapshot } from "@/state/selectors";
 
 import { phone } from "./phone";

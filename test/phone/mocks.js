@@ -49,7 +49,7 @@ jest.mock("@/glance/surfaces/showTimeline", () => async (entries) => {
     mockPhone.timelines.push(entries);
 });
 // The store lasts as long as the app's process, which a test can end and start again.
-jest.mock("@/state/store", () => ({
+jest.mock("@/runtime/store", () => ({
     getStore: () => require("./app").runtime().store,
     whenLoaded: () => require("./app").runtime().loading
 }));

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Button from "@/components/Common/Button";
 import Message from "@/components/Common/Message";
 import { translatorFor } from "@/i18n/translator";
-import { getStore } from "@/state/store";
+import { getStore } from "@/runtime/store";
 import { colors } from "@/utils/theme";
 
 /** Stands in for the whole app, store provider included, when a screen throws. */

@@ -1,7 +1,7 @@
 import * as SplashScreen from "expo-splash-screen";
 import { Provider } from "react-redux";
 
-import { getStore } from "@/state/store";
+import { getStore } from "@/runtime/store";
 
 import Launch from "./Launch";
 

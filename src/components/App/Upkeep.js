@@ -8,8 +8,8 @@ import useAnnouncement from "@/hooks/useAnnouncement";
 import useOutsideTaps from "@/hooks/useOutsideTaps";
 import useSetting from "@/hooks/useSetting";
 import useToastText from "@/hooks/useToastText";
-import keepCurrent from "@/state/keepCurrent";
-import { whenLoaded } from "@/state/store";
+import keepCurrent from "@/runtime/keepCurrent";
+import { whenLoaded } from "@/runtime/store";
 
 /** What runs beside the screens for as long as the app is open. */
 const Upkeep = () => {

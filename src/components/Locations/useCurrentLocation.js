@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 
-import { chooseCurrentLocation } from "@/state/places/thunks";
+import { chooseCurrentLocation } from "@/state/places/currentLocation";
 import { POSITION_TIMEOUT } from "@/utils/position";
 
 /** Makes the current location active, and then calls `onChosen` if still on screen. */

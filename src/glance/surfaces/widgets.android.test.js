@@ -1,13 +1,13 @@
 import { isRunningInExpoGo } from "expo";
 import { AppRegistry, NativeModules } from "react-native";
 
+import registerWidgets from "@/runtime/widgets/registerWidgets";
 import { selectScene } from "@/state/selectors";
 
 import { sceneOf } from "@test/weather";
 
 import { expo as app } from "../../../app.json";
 import { CASES, NOW, nodesOf, snapshot, textsOf } from "./fixtures";
-import registerWidgets from "./registerWidgets";
 import showTimeline from "./showTimeline";
 
 jest.mock("expo", () => ({
@@ -15,7 +15,7 @@ jest.mock("expo", () => ({
     isRunningInExpoGo: jest.fn()
 }));
 jest.mock("@/state/selectors", () => ({ selectScene: jest.fn() }));
-jest.mock("@/state/store", () => ({
+jest.mock("@/runtime/store", () => ({
     whenLoaded: async () => ({ store: { getState: () => ({}) } })
 }));
 

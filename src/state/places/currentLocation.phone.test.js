@@ -22,7 +22,7 @@ import {
     spotOf
 } from "@test/phone/user";
 
-import { chooseCurrentLocation } from "./thunks";
+import { chooseCurrentLocation } from "./currentLocation";
 
 const FRESH = "2026-11-10T08:50+09:00";
 

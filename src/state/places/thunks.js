@@ -1,10 +1,8 @@
 import { getRandomValues } from "expo-crypto";
 import { v4 as uuid } from "uuid";
 
-import { askForLocation, locate } from "@/state/device/thunks";
 import { settingsChanged } from "@/state/settings/slice";
 import { toastShown } from "@/state/toast";
-import { readCache } from "@/state/weather/thunks";
 import { distanceKm } from "@/utils/distance";
 
 import { nameProblem, shortenName } from "./placeName";
@@ -50,20 +48,4 @@ export const deletePlace = (id) => (dispatch, getState) => {
     dispatch(placeDeleted(id));
     const { places, settings } = getState();
     if (settings.activeLocationId === id) dispatch(choosePlace(places[0]?.id ?? CURRENT));
-};
-
-/** The key of what went wrong, or null once the current location is active. */
-export const chooseCurrentLocation = () => async (dispatch, getState) => {
-    const chosenBefore = getState().settings.activeLocationId;
-    if ((await dispatch(askForLocation())) !== "granted") return "failure.locationDenied";
-
-    // With weather of its own to show, it need not wait for a position.
-    const cache = await dispatch(readCache(CURRENT));
-    const locating = dispatch(locate());
-    if (!cache && !(await locating)) return "failure.noPosition";
-
-    // A city picked during the wait is the later wish.
-    if (getState().settings.activeLocationId === chosenBefore)
-        dispatch(choosePlace(CURRENT));
-    return null;
 };

@@ -1,16 +1,15 @@
 import { AppState } from "react-native";
 
+import { deviceChanged } from "@/state/device/slice";
+import { checkClock, checkDevice, locate } from "@/state/device/thunks";
+import { checkExpiry } from "@/state/entitlement/thunks";
+import { CURRENT } from "@/state/places/slice";
+import { selectActiveKey } from "@/state/selectors";
+import { keepOnlySnapshots } from "@/state/storage/snapshots";
+import { refreshDueAt } from "@/state/weather/refreshTimes";
+import { attendToPlace, refreshIfDue } from "@/state/weather/thunks";
 import { onResume, onTick } from "@/utils/appEvents";
 import { onConnectionChange } from "@/utils/connection";
-
-import { deviceChanged } from "./device/slice";
-import { checkClock, checkDevice, locate } from "./device/thunks";
-import { checkExpiry } from "./entitlement/thunks";
-import { CURRENT } from "./places/slice";
-import { selectActiveKey } from "./selectors";
-import { keepOnlySnapshots } from "./storage/snapshots";
-import { refreshDueAt } from "./weather/refreshTimes";
-import { attendToPlace, refreshIfDue } from "./weather/thunks";
 
 // "current" is only a default until onboarding is done: no position is read unasked.
 const selectFollowed = (state) => {

@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from "expo";
 
 const handleWidgetTask = async (task) => {
-    const { default: drawFromStore } = await import("./android/drawFromStore");
+    const { default: drawFromStore } = await import("./drawFromStore");
     await drawFromStore(task);
 };
 

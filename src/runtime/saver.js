@@ -1,10 +1,9 @@
 import { selectActiveKey } from "@/state/selectors";
+import { USER_RECORDS } from "@/state/storage/load";
+import { keepOnlySnapshots, snapshotRecord } from "@/state/storage/snapshots";
 import { toastShown } from "@/state/toast";
 import { snapshotRead } from "@/state/weather/slice";
 import { removeRecord, writeRecord } from "@/utils/records";
-
-import { USER_RECORDS } from "./load";
-import { keepOnlySnapshots, snapshotRecord } from "./snapshots";
 
 const changedKeys = (before, after) =>
     before === after

@@ -1,5 +1,7 @@
 import { Platform } from "react-native";
 
+import { choosePlace } from "@/state/places/thunks";
+import { settingsChanged } from "@/state/settings/slice";
 import { MINUTE } from "@/utils/time";
 
 import {
@@ -16,9 +18,6 @@ import {
 import { pendingNotices } from "@test/phone/notifications";
 import { holdNext, phone } from "@test/phone/phone";
 import { busan, givenPremium, givenUser, seoul, warmInBusan } from "@test/phone/user";
-
-import { choosePlace } from "./places/thunks";
-import { settingsChanged } from "./settings/slice";
 
 const MILD = "15° / feels 15° · Jacket, long-sleeve shirt, jeans";
 const times = () => pendingNotices().map(({ at }) => at);

@@ -1,16 +1,17 @@
 import { configureStore } from "@reduxjs/toolkit";
 
-import device from "./device/slice";
-import entitlement from "./entitlement/slice";
-import { loaded } from "./loaded";
-import notices from "./notices";
-import places from "./places/slice";
+import device from "@/state/device/slice";
+import entitlement from "@/state/entitlement/slice";
+import { loaded } from "@/state/loaded";
+import notices from "@/state/notices";
+import places from "@/state/places/slice";
+import settings from "@/state/settings/slice";
+import load from "@/state/storage/load";
+import toast, { toastShown } from "@/state/toast";
+import weather from "@/state/weather/slice";
+
 import createPublisher from "./publisher";
-import settings from "./settings/slice";
-import load from "./storage/load";
-import createSaver from "./storage/saver";
-import toast, { toastShown } from "./toast";
-import weather from "./weather/slice";
+import createSaver from "./saver";
 
 /** A store, and the promise of its load. `settings` is null until that ends. */
 export default function createRuntime() {

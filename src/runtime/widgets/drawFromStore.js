@@ -1,8 +1,7 @@
+import OutfitWidget from "@/glance/surfaces/android/OutfitWidget";
 import buildTimeline from "@/glance/timeline";
+import { whenLoaded } from "@/runtime/store";
 import { selectScene } from "@/state/selectors";
-import { whenLoaded } from "@/state/store";
-
-import OutfitWidget from "./OutfitWidget";
 
 /** Answers Android's call for a picture, which also comes while the app is shut. */
 export default async function drawFromStore({ widgetInfo, renderWidget }) {

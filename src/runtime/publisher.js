@@ -3,10 +3,9 @@ import { Platform } from "react-native";
 import showTimeline from "@/glance/surfaces/showTimeline";
 import syncNotices from "@/glance/syncNotices";
 import buildTimeline from "@/glance/timeline";
-
-import { noticesScheduled } from "./notices";
-import { selectIsCacheRead, selectNotificationsOn, selectScene } from "./selectors";
-import { toastShown } from "./toast";
+import { noticesScheduled } from "@/state/notices";
+import { selectIsCacheRead, selectNotificationsOn, selectScene } from "@/state/selectors";
+import { toastShown } from "@/state/toast";
 
 // Long enough for the screen to paint first, and for a drag of the slider to settle.
 const PAUSE = 150;

@@ -1,8 +1,9 @@
-import { checkDevice } from "./device/thunks";
-import { checkExpiry } from "./entitlement/thunks";
-import { selectRequest } from "./selectors";
+import { checkDevice } from "@/state/device/thunks";
+import { checkExpiry } from "@/state/entitlement/thunks";
+import { selectRequest } from "@/state/selectors";
+import { attendToPlace, refreshIfDue } from "@/state/weather/thunks";
+
 import { whenLoaded } from "./store";
-import { attendToPlace, refreshIfDue } from "./weather/thunks";
 
 // The app may have left a request running as it went to the background.
 const requestEnded = (store) =>
