@@ -1,17 +1,30 @@
-import SwitchRow from "@/components/Common/SwitchRow";
-import useSetting from "@/hooks/useSetting";
-import { useT } from "@/hooks/useWording";
+import { useDispatch, useSelector } from "react-redux";
 
-const SeasonSwitch = ({ season: { id, toggle } }) => {
+import { isSwitchedOn, switchSeason } from "@/advice/seasons";
+import SwitchRow from "@/components/Common/SwitchRow";
+import env from "@/env";
+import { useT } from "@/hooks/useWording";
+import { selectActivePlace, selectSnapshot, selectWearer } from "@/state/selectors";
+import { settingsChanged } from "@/state/settings/slice";
+
+// The current location is where its weather was fetched. Sample weather is nowhere.
+const selectSpot = (state) =>
+    env.forecastUrl ? (selectActivePlace(state) ?? selectSnapshot(state)) : null;
+
+const SeasonSwitch = ({ season }) => {
     const t = useT();
-    const [isOn, setIsOn] = useSetting(toggle);
+    const dispatch = useDispatch();
+    const wearer = useSelector(selectWearer);
+    const spot = useSelector(selectSpot);
     return (
         <SwitchRow
-            testID={`alerts-${id}`}
-            title={t(`season.banner.${id}`)}
-            detail={t(`settings.seasonMonths.${id}`)}
-            isOn={isOn}
-            onChange={setIsOn}
+            testID={`alerts-${season.id}`}
+            title={t(`season.banner.${season.id}`)}
+            detail={t(`settings.seasonMonths.${season.id}`)}
+            isOn={isSwitchedOn(season, wearer, spot)}
+            onChange={(isOn) =>
+                dispatch(settingsChanged(switchSeason(season, isOn, wearer, spot)))
+            }
         />
     );
 };
