@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-const IconButton = ({ icon, label, size, ...props }) => (
-    <Touchable aria-label={label} style={styles.button} {...props}>
+const IconButton = ({ icon, label, size, style, ...props }) => (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
         <Icon name={icon} size={size} />
     </Touchable>
 );

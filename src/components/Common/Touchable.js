@@ -4,8 +4,11 @@ import { sizes } from "@/utils/theme";
 
 const NEEDS_SPACE_KEY = ["switch", "radio", "tab"];
 
-/** Anything that can be tapped: thumb-sized, and dimmed while it is pressed. */
-const Touchable = ({ role = "button", style, onPress, ...props }) => {
+/**
+ * Anything that can be tapped: thumb-sized, and dimmed while it is pressed. `repeats`
+ * marks one that is meant to be tapped again at once, such as a stepper's button.
+ */
+const Touchable = ({ role = "button", repeats, style, onPress, ...props }) => {
     // On the web, only buttons answer the space bar by themselves.
     const onKeyDown = (event) => {
         if (event.key !== " ") return;

@@ -14,6 +14,7 @@ import { toastShown } from "@/state/toast";
 
 import LanguageChoice from "./LanguageChoice";
 import NotificationSettings from "./NotificationSettings";
+import OwnHours from "./OwnHours";
 import SampleSettings from "./SampleSettings";
 import SeasonSwitch from "./SeasonSwitch";
 import SensitivitySlider from "./SensitivitySlider";
@@ -38,6 +39,9 @@ const Settings = () => {
             </Section>
             <Section title={t("settings.sensitivity")}>
                 <SensitivitySlider />
+            </Section>
+            <Section title={t("settings.hours.title")}>
+                <OwnHours />
             </Section>
             <NotificationSettings />
             <Section title={t("settings.seasons")}>
