@@ -2,7 +2,25 @@ const expo = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 const globals = require("globals");
 
-const PURE = "Advice is a pure function of a snapshot, the settings and a moment.";
+const PURE = "Advice is a pure function of a snapshot, the wearer and a moment.";
+
+// A folder of src/ may import only those before it, so no two import each other.
+const FOLDERS = [
+    "utils",
+    "advice",
+    "i18n",
+    "services",
+    "state",
+    "glance",
+    "runtime",
+    "hooks",
+    "components"
+].map((name) => `./src/${name}`);
+const zones = FOLDERS.slice(0, -1).map((target, index) => ({
+    target,
+    from: FOLDERS.slice(index + 1),
+    message: "Imports go one way: see docs/architecture.md."
+}));
 
 module.exports = defineConfig([
     { ignores: ["dist/", "**/build/", "coverage/", "ios/", "android/", ".expo/"] },
@@ -22,6 +40,11 @@ module.exports = defineConfig([
     {
         files: ["*.config.js", "**/*.mjs", "plugins/**", "e2e/**"],
         languageOptions: { globals: globals.node }
+    },
+    {
+        files: ["src/**"],
+        ignores: ["**/*.test.js"],
+        rules: { "import/no-restricted-paths": ["error", { basePath: __dirname, zones }] }
     },
     {
         files: ["src/advice/**"],

@@ -78,15 +78,29 @@ export const selectScene = createSelector(
         (state) => state.entitlement,
         selectWording,
         (state) => state.device.phoneZone,
-        selectActiveKey
+        selectActiveKey,
+        selectWearer,
+        (state) =>
+            selectActivePlace(state)?.name ?? selectWording(state).t("places.current")
     ],
-    (snapshot, settings, entitlement, words, phoneZone, locationKey) => ({
+    (
+        snapshot,
+        settings,
+        entitlement,
+        words,
+        phoneZone,
+        locationKey,
+        wearer,
+        placeName
+    ) => ({
         snapshot: settings.onboarded ? snapshot : null,
         settings,
         entitlement,
         words,
         phoneZone,
-        locationKey
+        locationKey,
+        wearer,
+        placeName
     }),
     { memoize: lruMemoize, argsMemoize: lruMemoize }
 );

@@ -1,3 +1,4 @@
+import Label from "@/components/Common/Label";
 import WeatherPage from "@/components/Weather/WeatherPage";
 import { useWording } from "@/hooks/useWording";
 
@@ -8,7 +9,11 @@ const DayPage = ({ outlook, date, onBack, ...view }) => {
     const words = useWording();
     const { scrolling, cards } = useCardsInView();
     return (
-        <WeatherPage dates={outlook && words.date(date)} onBack={onBack} {...scrolling}>
+        <WeatherPage
+            aside={outlook && <Label kind="note">{words.date(date)}</Label>}
+            onBack={onBack}
+            {...scrolling}
+        >
             {outlook && <DayView outlook={outlook} date={date} cards={cards} {...view} />}
         </WeatherPage>
     );

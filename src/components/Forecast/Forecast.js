@@ -1,4 +1,5 @@
 import { forecastDates } from "@/advice/days";
+import Label from "@/components/Common/Label";
 import WeatherPage from "@/components/Weather/WeatherPage";
 import useOutlook from "@/hooks/useOutlook";
 import { useWording } from "@/hooks/useWording";
@@ -14,7 +15,7 @@ const Forecast = () => {
             to: words.date(forecastDates(today).at(-1), "dayMonth")
         });
     return (
-        <WeatherPage dates={outlook && span(outlook.today)}>
+        <WeatherPage aside={outlook && <Label kind="note">{span(outlook.today)}</Label>}>
             {outlook && <Week outlook={outlook} />}
         </WeatherPage>
     );

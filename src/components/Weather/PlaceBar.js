@@ -11,7 +11,7 @@ import layout from "@/components/Common/layout";
 import { useT } from "@/hooks/useWording";
 import { selectActiveKey, selectActivePlace } from "@/state/selectors";
 
-const PlaceBar = ({ dates, onBack }) => {
+const PlaceBar = ({ aside, onBack }) => {
     const t = useT();
     const place = useSelector(selectActivePlace);
     const hasPlace = useSelector(selectActiveKey) !== null;
@@ -35,20 +35,24 @@ const PlaceBar = ({ dates, onBack }) => {
                         onPress={() => router.push("/locations")}
                         style={styles.place}
                     >
-                        <Label kind="title" testID="place-name">
+                        <Label kind="title" testID="place-name" style={styles.name}>
                             {name}
                         </Label>
                         <Icon name="chevron-down" />
                     </Touchable>
                 </View>
             </View>
-            <Label kind="note">{dates}</Label>
+            {aside && <View style={styles.aside}>{aside}</View>}
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    bar: { flexWrap: "wrap", rowGap: 0, marginTop: 4, marginBottom: -12 },
+    // The foot of the thumb-sized targets lies over what follows.
+    bar: { flexWrap: "wrap", rowGap: 0, marginBottom: -14, zIndex: 1 },
+    aside: { flexShrink: 1, paddingVertical: 8 },
+    // A browser would keep a name with no spaces on one line.
+    name: { minWidth: 0 },
     place: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: 2 },
     back: { marginLeft: -14, marginRight: -6 }
 });

@@ -1,24 +1,24 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import AdSlot from "@/services/AdSlot";
+import useIsCramped from "@/hooks/useIsCramped";
 import { sizes } from "@/utils/theme";
 
-import Attribution from "./Attribution";
+import SourceCredit from "./SourceCredit";
 import Updated from "./Updated";
 
-const WeatherFooter = () => (
-    <>
-        <AdSlot />
-        <View style={styles.line}>
-            <Attribution style={styles.target} />
+const WeatherFooter = () => {
+    const isCramped = useIsCramped();
+    return (
+        <View style={[styles.line, isCramped && styles.wrapped]}>
+            <SourceCredit style={[styles.target, !isCramped && styles.credit]} />
             <Updated style={styles.target} />
         </View>
-    </>
-);
+    );
+};
 
 // The line is slim, so its two targets reach up over what is above to be thumb-sized.
-const REACH = 18;
+const REACH = 24;
 
 const styles = StyleSheet.create({
     line: {
@@ -30,12 +30,14 @@ const styles = StyleSheet.create({
         paddingHorizontal: sizes.gutter,
         pointerEvents: "box-none"
     },
+    wrapped: { flexWrap: "wrap" },
     target: {
         flexShrink: 1,
         minHeight: sizes.touch,
-        paddingTop: REACH,
+        paddingTop: REACH + 3,
         justifyContent: "center"
-    }
+    },
+    credit: { flexShrink: 0, maxWidth: "52%" }
 });
 
 export default memo(WeatherFooter);

@@ -4,12 +4,16 @@ import { useDispatch } from "react-redux";
 import layout from "@/components/Common/layout";
 import { refreshNow } from "@/state/weather/thunks";
 
+import Ad from "./Ad";
 import NoWeather from "./NoWeather";
 import PlaceBar from "./PlaceBar";
 import PullToRefresh from "./PullToRefresh";
 
-/** The place above `children`; with no children, the reason that there is no weather. */
-const WeatherPage = ({ dates, onBack, children, ...scrolling }) => {
+/**
+ * The place and `aside`, then `children`, then the ad. With no children, it says why there
+ * is no weather. Other props go to the ScrollView.
+ */
+const WeatherPage = ({ aside, onBack, children, ...scrolling }) => {
     const dispatch = useDispatch();
     const [isRefreshing, setIsRefreshing] = useState(false);
     const refresh = () => {
@@ -23,8 +27,9 @@ const WeatherPage = ({ dates, onBack, children, ...scrolling }) => {
             contentContainerStyle={layout.page}
             {...scrolling}
         >
-            <PlaceBar dates={dates} onBack={onBack} />
+            <PlaceBar aside={aside} onBack={onBack} />
             {children ?? <NoWeather />}
+            <Ad />
         </PullToRefresh>
     );
 };

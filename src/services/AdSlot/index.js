@@ -1,33 +1,25 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
-import Label from "@/components/Common/Label";
-import useIsPremium from "@/hooks/useIsPremium";
-import { useT } from "@/hooks/useWording";
-import { colors, sizes } from "@/utils/theme";
+import { colors, fonts, textSize } from "@/utils/theme";
 
 /** The local version: the room that a banner takes, with no ad network behind it. */
-const AdSlot = () => {
-    const t = useT();
-    if (useIsPremium()) return null;
-    return (
-        <View testID="ad" style={styles.slot}>
-            <Label kind="fine">{t("premium.ad")}</Label>
-        </View>
-    );
-};
+const AdSlot = ({ label }) => (
+    <View testID="ad" style={styles.slot}>
+        <Text style={styles.label}>{label}</Text>
+    </View>
+);
 
 const styles = StyleSheet.create({
     slot: {
-        minHeight: 44,
-        marginTop: 6,
-        marginHorizontal: sizes.gutter,
+        minHeight: 50,
         alignItems: "center",
         justifyContent: "center",
-        borderRadius: 10,
+        borderRadius: 12,
         borderWidth: 1,
         borderStyle: "dashed",
         borderColor: colors.track
-    }
+    },
+    label: { color: colors.muted, fontFamily: fonts.regular, fontSize: textSize(13) }
 });
 
 export default AdSlot;

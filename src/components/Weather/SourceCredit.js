@@ -13,7 +13,10 @@ const link =
         ? { href: CREDIT, hrefAttrs: { target: "_blank", rel: "noreferrer" } }
         : { onPress: () => Linking.openURL(CREDIT) };
 
-const Attribution = ({ style }) => {
+// The name is a text of its own, so that no line breaks at its hyphen.
+const BEFORE_NAME = /(?=Open-Meteo)/;
+
+const SourceCredit = ({ style }) => {
     const t = useT();
     return sourceName() === "sample" ? (
         <View testID="attribution" style={style}>
@@ -23,13 +26,22 @@ const Attribution = ({ style }) => {
         </View>
     ) : (
         <Touchable role="link" testID="attribution" style={style} {...link}>
-            <Label kind="fine">{t("source.provider")}</Label>
+            <View style={styles.parts}>
+                {t("source.provider")
+                    .split(BEFORE_NAME)
+                    .map((part) => (
+                        <Label key={part} kind="fine">
+                            {part}
+                        </Label>
+                    ))}
+            </View>
         </Touchable>
     );
 };
 
 const styles = StyleSheet.create({
-    sample: { color: colors.sun }
+    sample: { color: colors.sun },
+    parts: { flexDirection: "row", flexWrap: "wrap" }
 });
 
-export default Attribution;
+export default SourceCredit;
