@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, sizes } from "@/utils/theme";
 
-import Label from "./Label";
+import { isSecondTap } from "./secondTap";
 
 const STEP_OF_KEY = {
     ArrowLeft: -1,
@@ -15,16 +15,31 @@ const STEP_OF_KEY = {
 };
 const STEP_OF_ACTION = { decrement: -1, increment: 1 };
 const DRAG = 12;
-const ACTIONS = Object.keys(STEP_OF_ACTION).map((name) => ({ name }));
+const THUMB = 28;
+const NOTCH = 6;
 
-/** Whole steps from `min` to `max`, by finger, keys or screen reader. */
-const Slider = ({ min, max, value, label, valueText, onChange, testID }) => {
-    const width = useRef(1);
+/**
+ * Whole steps from `min` to `max`, by finger, keys or screen reader. `actionLabels` has
+ * a screen reader's words for `decrement` and `increment`.
+ */
+const Slider = ({
+    min,
+    max,
+    value,
+    label,
+    valueText,
+    actionLabels,
+    onChange,
+    testID
+}) => {
+    const width = useRef(0);
     const touchedAt = useRef(0);
     const stops = Array.from({ length: max - min + 1 }, (_, index) => min + index);
     const moveTo = (stop) => onChange(Math.min(max, Math.max(min, stop)));
-    const follow = ({ nativeEvent }) =>
-        moveTo(min + Math.floor((nativeEvent.locationX / width.current) * stops.length));
+    const follow = ({ nativeEvent }) => {
+        const along = (nativeEvent.locationX - THUMB / 2) / (width.current - THUMB);
+        moveTo(min + Math.round(along * (max - min)));
+    };
 
     const onKeyDown = (event) => {
         if (!STEP_OF_KEY[event.key]) return;
@@ -35,7 +50,8 @@ const Slider = ({ min, max, value, label, valueText, onChange, testID }) => {
     return (
         <View
             accessible
-            role="slider"
+            // VoiceOver cannot adjust a view with role="slider". Browsers get that from this.
+            accessibilityRole="adjustable"
             tabIndex={0}
             testID={testID}
             aria-label={label}
@@ -43,7 +59,10 @@ const Slider = ({ min, max, value, label, valueText, onChange, testID }) => {
             aria-valuemax={max}
             aria-valuenow={value}
             aria-valuetext={valueText}
-            accessibilityActions={ACTIONS}
+            accessibilityActions={Object.keys(STEP_OF_ACTION).map((name) => ({
+                name,
+                label: actionLabels[name]
+            }))}
             onAccessibilityAction={({ nativeEvent }) =>
                 moveTo(value + STEP_OF_ACTION[nativeEvent.actionName])
             }
@@ -51,7 +70,7 @@ const Slider = ({ min, max, value, label, valueText, onChange, testID }) => {
             onLayout={({ nativeEvent }) => {
                 width.current = nativeEvent.layout.width;
             }}
-            onStartShouldSetResponder={() => true}
+            onStartShouldSetResponder={(event) => !isSecondTap(event)}
             onResponderGrant={({ nativeEvent }) => {
                 touchedAt.current = nativeEvent.pageX;
             }}
@@ -63,37 +82,44 @@ const Slider = ({ min, max, value, label, valueText, onChange, testID }) => {
             onResponderRelease={follow}
             style={styles.slider}
         >
-            <View
-                style={[
-                    styles.track,
-                    { left: `${50 / stops.length}%`, right: `${50 / stops.length}%` }
-                ]}
-            />
-            {stops.map((stop) => (
-                <View key={stop} style={styles.stop}>
-                    <View style={styles.seat}>
-                        <View style={stop === value ? styles.thumb : styles.notch} />
-                    </View>
-                    <Label kind="note">{stop > 0 ? `+${stop}` : stop}</Label>
-                </View>
-            ))}
+            <View style={styles.track}>
+                {stops.map((stop) => (
+                    <View
+                        key={stop}
+                        style={stop === value ? styles.thumb : styles.notch}
+                    />
+                ))}
+            </View>
         </View>
     );
 };
 
+const circle = (size) => ({ width: size, height: size, borderRadius: size / 2 });
+
 const styles = StyleSheet.create({
     slider: {
-        flexDirection: "row",
+        justifyContent: "center",
         minHeight: sizes.touch,
+        paddingHorizontal: (THUMB - NOTCH) / 2,
         pointerEvents: "box-only",
         cursor: "pointer",
         userSelect: "none"
     },
-    track: { position: "absolute", top: 16, height: 4, backgroundColor: colors.outline },
-    stop: { flex: 1, alignItems: "center" },
-    seat: { height: 36, justifyContent: "center" },
-    notch: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.muted },
-    thumb: { width: 28, height: 28, borderRadius: 14, backgroundColor: colors.sun }
+    track: {
+        flexDirection: "row",
+        alignItems: "center",
+        justifyContent: "space-between",
+        height: NOTCH,
+        borderRadius: NOTCH / 2,
+        backgroundColor: colors.track
+    },
+    notch: { ...circle(NOTCH), backgroundColor: colors.muted },
+    // It takes a notch's room, so that the other notches stay where they are.
+    thumb: {
+        ...circle(THUMB),
+        marginHorizontal: (NOTCH - THUMB) / 2,
+        backgroundColor: colors.sun
+    }
 });
 
 export default Slider;

@@ -43,22 +43,12 @@ const Premium = () => {
     return (
         <Page title={t("premium.title")} onBack={() => goBack("/settings")}>
             <Benefits />
-            <View role="status" style={layout.stack}>
-                {message && (
-                    <Label kind={isSuccess ? "lead" : "problem"}>{message}</Label>
-                )}
-                {isPremium && (
-                    <Label>
-                        {t("premium.active", { date: phoneDate(Date.parse(expiresAt)) })}
-                    </Label>
-                )}
-                <Label kind="note">{t("premium.test")}</Label>
-            </View>
             <View style={layout.stack}>
                 {Billing.products().map(({ id }) => (
                     <Button
                         key={id}
                         testID="buy"
+                        disabled={isPremium}
                         title={t("premium.buy", { duration: t(`premium.product.${id}`) })}
                         onPress={() => !isBusy && run(buy(id, outcome))}
                     />
@@ -69,6 +59,17 @@ const Premium = () => {
                     title={t("premium.restore")}
                     onPress={() => !isBusy && run(restore())}
                 />
+            </View>
+            <View role="status" style={layout.stack}>
+                {message && (
+                    <Label kind={isSuccess ? "lead" : "problem"}>{message}</Label>
+                )}
+                {isPremium && (
+                    <Label>
+                        {t("premium.active", { date: phoneDate(Date.parse(expiresAt)) })}
+                    </Label>
+                )}
+                <Label kind="note">{t("premium.test")}</Label>
             </View>
             <Section title={t("premium.outcome")}>
                 <Choice

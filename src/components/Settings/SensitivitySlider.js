@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Label from "@/components/Common/Label";
 import Slider from "@/components/Common/Slider";
@@ -12,7 +12,7 @@ const SensitivitySlider = () => {
     const level = t(`settings.sensitivityLevel.${sensitivity}`);
     return (
         <View style={[layout.glass, layout.padded]}>
-            <Label style={layout.centred} aria-hidden>
+            <Label kind="strong" style={layout.centred} aria-hidden>
                 {level}
             </Label>
             <Slider
@@ -22,10 +22,24 @@ const SensitivitySlider = () => {
                 value={sensitivity}
                 label={t("settings.sensitivity")}
                 valueText={level}
+                actionLabels={{
+                    decrement: t("settings.lighter"),
+                    increment: t("settings.warmer")
+                }}
                 onChange={setSensitivity}
             />
+            <View style={layout.spread}>
+                <Label kind="note">{t("settings.sensitivityEnd.min")}</Label>
+                <Label kind="note" style={styles.max}>
+                    {t("settings.sensitivityEnd.max")}
+                </Label>
+            </View>
         </View>
     );
 };
+
+const styles = StyleSheet.create({
+    max: { textAlign: "right" }
+});
 
 export default SensitivitySlider;
