@@ -6,17 +6,22 @@ import Label from "./Label";
 import Touchable from "./Touchable";
 import layout from "./layout";
 
-/** One of a few `options`, each `{ value, title, testID }`, as a row of pills. */
+/** One of a few `options`, each `{ value, title }` and its own props, as a row of pills. */
 const Choice = ({ label, options, chosen, onChoose, minWidth = sizes.touch }) => (
     <View role="radiogroup" aria-label={label} style={layout.wrap}>
-        {options.map(({ value, title, testID }) => (
+        {options.map(({ value, title, ...props }) => (
             <Touchable
                 key={value}
                 role="radio"
                 aria-checked={value === chosen}
-                testID={testID}
                 onPress={() => onChoose(value)}
-                style={[styles.pill, { minWidth }, value === chosen && styles.chosen]}
+                style={[
+                    styles.pill,
+                    { minWidth },
+                    value === chosen && styles.chosen,
+                    props.disabled && styles.disabled
+                ]}
+                {...props}
             >
                 <Label
                     kind="control"
@@ -39,6 +44,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.glass
     },
     chosen: { backgroundColor: colors.text },
+    disabled: { opacity: 0.4 },
     ink: { color: colors.ink }
 });
 

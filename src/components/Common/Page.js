@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import {
     KeyboardAvoidingView,
     Platform,
@@ -7,17 +8,27 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useT } from "@/hooks/useWording";
 import { sizes } from "@/utils/theme";
 
-import Heading from "./Heading";
-import IconButton from "./IconButton";
+import TitleBar from "./TitleBar";
 import layout from "./layout";
+import { ScrollerContext } from "./useReveal";
 
-/** A plain screen: a title, perhaps a way back, and contents clear of the keyboard. */
-const Page = ({ title, onBack, footer, children }) => {
-    const t = useT();
+/**
+ * A plain screen: a title, perhaps a way back, and contents clear of the keyboard. Other
+ * props go to `Scroller`, which can be a FlatList. A new `contentsKey` starts at the top.
+ */
+const Page = ({
+    title,
+    aside,
+    onBack,
+    footer,
+    contentsKey,
+    Scroller = ScrollView,
+    ...props
+}) => {
     const { top } = useSafeAreaInsets();
+    const scrollerRef = useRef(null);
     return (
         <KeyboardAvoidingView
             behavior="padding"
@@ -26,38 +37,23 @@ const Page = ({ title, onBack, footer, children }) => {
             keyboardVerticalOffset={top}
             style={layout.fill}
         >
-            <View style={[styles.bar, onBack && styles.barWithBack]}>
-                {onBack && (
-                    <IconButton
-                        icon="chevron-left"
-                        size={26}
-                        label={t("action.back")}
-                        onPress={onBack}
-                    />
-                )}
-                <Heading>{title}</Heading>
-            </View>
-            <ScrollView
-                contentContainerStyle={[layout.page, styles.contents]}
-                keyboardShouldPersistTaps="handled"
-                automaticallyAdjustKeyboardInsets
-            >
-                {children}
-            </ScrollView>
+            {title && <TitleBar title={title} aside={aside} onBack={onBack} />}
+            <ScrollerContext value={scrollerRef}>
+                <Scroller
+                    key={contentsKey}
+                    ref={scrollerRef}
+                    contentContainerStyle={[layout.page, styles.contents]}
+                    keyboardShouldPersistTaps="handled"
+                    automaticallyAdjustKeyboardInsets
+                    {...props}
+                />
+            </ScrollerContext>
             {footer && <View style={styles.footer}>{footer}</View>}
         </KeyboardAvoidingView>
     );
 };
 
 const styles = StyleSheet.create({
-    bar: {
-        flexDirection: "row",
-        alignItems: "center",
-        minHeight: 56,
-        paddingVertical: 6,
-        paddingHorizontal: sizes.gutter
-    },
-    barWithBack: { paddingLeft: 4 },
     contents: { gap: 18 },
     footer: { padding: sizes.gutter }
 });

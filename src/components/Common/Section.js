@@ -3,8 +3,8 @@ import { View } from "react-native";
 import Heading from "./Heading";
 import layout from "./layout";
 
-const Section = ({ title, children }) => (
-    <View style={layout.stack}>
+const Section = ({ ref, title, children }) => (
+    <View ref={ref} style={layout.stack}>
         <Heading level={2}>{title}</Heading>
         {children}
     </View>

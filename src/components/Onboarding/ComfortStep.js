@@ -1,5 +1,4 @@
 import Label from "@/components/Common/Label";
-import Section from "@/components/Common/Section";
 import NotifySwitch from "@/components/Settings/NotifySwitch";
 import OwnHours from "@/components/Settings/OwnHours";
 import SensitivitySlider from "@/components/Settings/SensitivitySlider";
@@ -11,9 +10,7 @@ const ComfortStep = () => {
         <>
             <Label>{t("onboarding.comfortHelp")}</Label>
             <SensitivitySlider />
-            <Section title={t("settings.hours.title")}>
-                <OwnHours />
-            </Section>
+            <OwnHours />
             <NotifySwitch />
         </>
     );

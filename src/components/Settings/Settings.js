@@ -1,73 +1,39 @@
 import { router } from "expo-router";
-import { useDispatch } from "react-redux";
 
-import { SEASONS } from "@/advice/seasons";
-import Label from "@/components/Common/Label";
 import LinkRow from "@/components/Common/LinkRow";
 import Page from "@/components/Common/Page";
-import Row from "@/components/Common/Row";
 import Section from "@/components/Common/Section";
-import env from "@/env";
+import useAfterPaint from "@/hooks/useAfterPaint";
 import { useT } from "@/hooks/useWording";
-import { restore } from "@/state/entitlement/thunks";
-import { toastShown } from "@/state/toast";
 
 import LanguageChoice from "./LanguageChoice";
-import NotificationSettings from "./NotificationSettings";
+import MoreSettings from "./MoreSettings";
 import OwnHours from "./OwnHours";
-import SampleSettings from "./SampleSettings";
-import SeasonSwitch from "./SeasonSwitch";
 import SensitivitySlider from "./SensitivitySlider";
+import Swaps from "./Swaps";
 import UnitChoice from "./UnitChoice";
 
 const Settings = () => {
     const t = useT();
-    const dispatch = useDispatch();
-    const restorePurchases = async () =>
-        dispatch(toastShown({ key: await dispatch(restore()) }));
+    const hasPainted = useAfterPaint();
     return (
         <Page title={t("tab.settings")}>
+            <Section title={t("settings.sensitivity")}>
+                <SensitivitySlider />
+            </Section>
+            <OwnHours />
+            <Swaps />
             <LinkRow
                 title={t("places.title")}
                 onPress={() => router.push("/locations")}
             />
-            <Section title={t("settings.language")}>
-                <LanguageChoice minWidth="30%" />
-            </Section>
             <Section title={t("settings.unit")}>
                 <UnitChoice />
             </Section>
-            <Section title={t("settings.sensitivity")}>
-                <SensitivitySlider />
+            <Section title={t("settings.language")}>
+                <LanguageChoice minWidth="30%" />
             </Section>
-            <Section title={t("settings.hours.title")}>
-                <OwnHours />
-            </Section>
-            <NotificationSettings />
-            <Section title={t("settings.seasons")}>
-                {SEASONS.map((season) => (
-                    <SeasonSwitch key={season.id} season={season} />
-                ))}
-            </Section>
-            <Section title={t("premium.title")}>
-                <LinkRow
-                    title={t("premium.title")}
-                    onPress={() => router.push("/premium")}
-                />
-                <Row
-                    testID="restore"
-                    title={t("premium.restore")}
-                    onPress={restorePurchases}
-                />
-            </Section>
-            {!env.forecastUrl && <SampleSettings />}
-            <Section title={t("settings.about")}>
-                <Label kind="note">{t("settings.privacy")}</Label>
-                {env.forecastUrl || env.placesUrl ? (
-                    <Label kind="note">{t("settings.privacyProvider")}</Label>
-                ) : null}
-                <Label kind="note">{t("settings.credits")}</Label>
-            </Section>
+            {hasPainted && <MoreSettings />}
         </Page>
     );
 };

@@ -1,22 +1,40 @@
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import Choice from "@/components/Common/Choice";
 import Label from "@/components/Common/Label";
 import layout from "@/components/Common/layout";
+import useReveal from "@/components/Common/useReveal";
 import { useWording } from "@/hooks/useWording";
 import { NOTIFY_TIMES } from "@/state/entitlement/premium";
 
-const inHour = (hour) => NOTIFY_TIMES.filter((time) => time.startsWith(hour));
-const HOURS = [...new Set(NOTIFY_TIMES.map((time) => time.slice(0, 2)))];
+const partsAt = (index) => [
+    ...new Set(NOTIFY_TIMES.map((time) => time.split(":")[index]))
+];
+const [HOURS, MINUTES] = [0, 1].map(partsAt);
+const isAllowed = (hour, minute) => NOTIFY_TIMES.includes(`${hour}:${minute}`);
 
-/** Offers only the times that are allowed, so that none can be refused. */
+/** Only the times that are allowed can be chosen, so that none has to be refused. */
 const TimePicker = ({ time, onChange }) => {
     const { t, shortClock } = useWording();
+    const [ref, reveal] = useReveal();
     const [hour, minute] = time.split(":");
+    // The last hour allows only :00. Going on to another brings these minutes back.
+    const [wantedMinute, setWantedMinute] = useState(minute);
+
+    useEffect(() => {
+        reveal();
+    }, [reveal]);
+
     const chooseHour = (next) =>
-        onChange(inHour(next).find((each) => each.endsWith(minute)) ?? inHour(next)[0]);
+        onChange(`${next}:${isAllowed(next, wantedMinute) ? wantedMinute : "00"}`);
+    const chooseMinute = (next) => {
+        setWantedMinute(next);
+        onChange(`${hour}:${next}`);
+    };
+
     return (
-        <View style={[layout.glass, layout.padded, layout.stack]}>
+        <View ref={ref} style={[layout.glass, layout.padded, layout.stack]}>
             <Label kind="note">{t("settings.hour")}</Label>
             <Choice
                 label={t("settings.hour")}
@@ -32,13 +50,14 @@ const TimePicker = ({ time, onChange }) => {
             <Label kind="note">{t("settings.minute")}</Label>
             <Choice
                 label={t("settings.minute")}
-                options={inHour(hour).map((value) => ({
+                options={MINUTES.map((value) => ({
                     value,
-                    title: value.slice(2),
-                    testID: `notify-minute-${value.slice(3)}`
+                    title: `:${value}`,
+                    testID: `notify-minute-${value}`,
+                    disabled: !isAllowed(hour, value)
                 }))}
-                chosen={time}
-                onChoose={onChange}
+                chosen={minute}
+                onChoose={chooseMinute}
                 minWidth="22%"
             />
         </View>
