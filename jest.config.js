@@ -18,6 +18,7 @@ const common = {
 // `*.test.js` is logic and runs on Node. `*.phone.test.js` runs on both phone presets.
 const phone = (platform) => ({
     ...common,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [`**/*.phone.test.js`, `**/*.${platform}.test.js`],
     setupFilesAfterEnv: [

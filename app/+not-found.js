@@ -1,4 +1,1 @@
-import NotFound from "@/components/App/NotFound";
-import afterOnboarding from "@/components/App/afterOnboarding";
-
-export default afterOnboarding(NotFound);
+export { default } from "@/components/App/NotFound";

@@ -1,4 +1,2 @@
-import Opening from "@/components/App/Opening";
-import afterOnboarding from "@/components/App/afterOnboarding";
-
-export default afterOnboarding(Opening);
+// "/" has no screen of its own: the navigator passes it on to the tabs, or to onboarding.
+export default () => null;

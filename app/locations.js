@@ -1,4 +1,1 @@
-import afterOnboarding from "@/components/App/afterOnboarding";
-import Locations from "@/components/Locations/Locations";
-
-export default afterOnboarding(Locations);
+export { default } from "@/components/Locations/Locations";

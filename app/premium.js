@@ -1,4 +1,1 @@
-import afterOnboarding from "@/components/App/afterOnboarding";
-import Premium from "@/components/Premium/Premium";
-
-export default afterOnboarding(Premium);
+export { default } from "@/components/Premium/Premium";

@@ -1,4 +1,1 @@
-import afterOnboarding from "@/components/App/afterOnboarding";
-import DayDetail from "@/components/Day/DayDetail";
-
-export default afterOnboarding(DayDetail);
+export { default } from "@/components/Day/DayDetail";

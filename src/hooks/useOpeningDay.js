@@ -1,34 +1,49 @@
-import { router, useFocusEffect } from "expo-router";
-import { useCallback } from "react";
-import { useSelector } from "react-redux";
+import { useNavigation } from "expo-router";
+import { useEffect } from "react";
+import { useStore } from "react-redux";
 
-import { isEveningAt } from "@/advice/dayOverview";
-import { selectPlaceZone } from "@/state/selectors";
+import { EVENING } from "@/advice/days";
+import { openingDay } from "@/advice/wearer";
+import { selectPlaceZone, selectWearer } from "@/state/selectors";
 import { onResume } from "@/utils/appEvents";
-import { wasLinkedSince } from "@/utils/links";
-import { dateOf, toLocalTime } from "@/utils/time";
+import { onLink, openTab, wasLinkedSince } from "@/utils/links";
+import { dateOf, hourOf, toLocalTime } from "@/utils/time";
 
-export const openingRoute = (instant, zone) =>
-    isEveningAt(toLocalTime(instant, zone)) ? "/tomorrow" : "/today";
+export const selectPlaceTime = (state, instant) =>
+    toLocalTime(instant, selectPlaceZone(state));
 
-const partOfDay = (instant, zone) =>
-    dateOf(toLocalTime(instant, zone)) + openingRoute(instant, zone);
+/** "today" or "tomorrow". */
+export const selectOpeningDay = (state, now) =>
+    openingDay(selectPlaceTime(state, now), selectWearer(state));
 
-/** Opens afresh on a return from the background across 18:00 or midnight. */
+const hasPassedEveningOrMidnight = (state, instants) => {
+    const [before, after] = instants
+        .map((instant) => selectPlaceTime(state, instant))
+        .map((time) => `${dateOf(time)} ${hourOf(time) >= EVENING.from}`);
+    return before !== after;
+};
+
+/**
+ * For the day at `route`, in front or not. `onReopen` is called when it must go back to
+ * its first tab: on a widget or a notification, and on a return from the background
+ * across 18:00 or midnight. Such a return also chooses again between the two days.
+ */
 export default function useOpeningDay(route, onReopen) {
-    const zone = useSelector(selectPlaceZone);
-    useFocusEffect(
-        useCallback(
-            () =>
-                onResume((leftAt) => {
-                    const now = Date.now();
-                    if (partOfDay(leftAt, zone) === partOfDay(now, zone)) return;
-                    onReopen();
-                    const opening = openingRoute(now, zone);
-                    if (opening !== route && !wasLinkedSince(leftAt))
-                        router.replace(opening);
-                }),
-            [zone, route, onReopen]
-        )
+    const navigation = useNavigation();
+    const store = useStore();
+
+    useEffect(() => onLink(onReopen), [onReopen]);
+
+    useEffect(
+        () =>
+            onResume((leftAt) => {
+                const [state, now] = [store.getState(), Date.now()];
+                if (!hasPassedEveningOrMidnight(state, [leftAt, now])) return;
+                onReopen();
+                if (!navigation.isFocused() || wasLinkedSince(leftAt)) return;
+                const opening = `/${selectOpeningDay(state, now)}`;
+                if (opening !== route) openTab(opening);
+            }),
+        [navigation, store, route, onReopen]
     );
 }

@@ -4,7 +4,7 @@ import { RefreshControl } from "react-native";
 import { noteLink } from "@/utils/links";
 
 import { killApp, perform, wait } from "./app";
-import { listen } from "./phone";
+import { listen, phone } from "./phone";
 
 // The router's own mock would never hear of a link.
 jest.requireMock("expo-linking").addEventListener = listen;
@@ -28,6 +28,8 @@ export const launchApp = async (initialUrl = "/", overrides = {}) => {
 export const press = (element) => perform(() => fireEvent.press(element));
 export const tap = (testID) => press(screen.getByTestId(testID));
 export const tapButton = (name) => press(screen.getByRole("button", { name }));
+export const tapWidget = () =>
+    phone.events.emit("url", { url: "weather-outfit://today" });
 
 export const type = (field, text) => perform(() => fireEvent.changeText(field, text));
 export const search = (query) => type(screen.getByTestId("place-query"), query);

@@ -10,7 +10,7 @@ import { colors, sizes } from "@/utils/theme";
 
 const Tab = ({ name, icon, title, isActive }) => {
     const isCramped = useIsCramped();
-    const color = isActive ? colors.text : colors.idle;
+    const color = isActive ? colors.sun : colors.idle;
     return (
         <Touchable
             role="tab"
@@ -19,7 +19,7 @@ const Tab = ({ name, icon, title, isActive }) => {
             onPress={() => openTab(`/${name}`)}
             style={[styles.tab, isCramped && styles.half]}
         >
-            <Icon name={icon} size={21} color={isActive ? colors.sun : color} />
+            <Icon name={icon} size={21} color={color} />
             <Label kind="small" style={{ color }}>
                 {title}
             </Label>

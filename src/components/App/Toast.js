@@ -6,6 +6,8 @@ import Icon from "@/components/Common/Icon";
 import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
 import layout from "@/components/Common/layout";
+import useAnnouncement from "@/hooks/useAnnouncement";
+import useColumnWidth from "@/hooks/useColumnWidth";
 import useToastText from "@/hooks/useToastText";
 import { useT } from "@/hooks/useWording";
 import { toastDismissed } from "@/state/toast";
@@ -19,6 +21,8 @@ const Toast = () => {
     const dispatch = useDispatch();
     const toast = useSelector((state) => state.toast);
     const text = useToastText();
+    const width = useColumnWidth() - 2 * sizes.gutter;
+    useAnnouncement(text);
 
     useEffect(() => {
         if (!toast) return;
@@ -28,7 +32,7 @@ const Toast = () => {
 
     if (!toast) return null;
     return (
-        <View role="alert" testID="toast" style={[layout.row, styles.toast]}>
+        <View role="alert" testID="toast" style={[layout.row, styles.toast, { width }]}>
             <Label style={styles.text}>{text}</Label>
             <Touchable
                 aria-label={t("action.dismiss")}
@@ -44,8 +48,7 @@ const Toast = () => {
 const styles = StyleSheet.create({
     toast: {
         position: "absolute",
-        left: sizes.gutter,
-        right: sizes.gutter,
+        alignSelf: "center",
         bottom: 20,
         paddingLeft: 14,
         borderRadius: 14,

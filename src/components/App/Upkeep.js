@@ -4,10 +4,8 @@ import { useEffect } from "react";
 import { Platform } from "react-native";
 
 import useAfterPaint from "@/hooks/useAfterPaint";
-import useAnnouncement from "@/hooks/useAnnouncement";
 import useOutsideTaps from "@/hooks/useOutsideTaps";
 import useSetting from "@/hooks/useSetting";
-import useToastText from "@/hooks/useToastText";
 import keepCurrent from "@/runtime/keepCurrent";
 import { whenLoaded } from "@/runtime/store";
 
@@ -16,8 +14,6 @@ const Upkeep = () => {
     const hasPainted = useAfterPaint();
     const [language] = useSetting("language");
     useOutsideTaps();
-    // Here, since on phones each stacked screen draws the toast.
-    useAnnouncement(useToastText());
 
     useEffect(() => {
         SplashScreen.hide();

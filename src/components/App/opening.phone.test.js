@@ -12,7 +12,7 @@ import {
 } from "@test/phone/app";
 import { tapNotification } from "@test/phone/notifications";
 import { phone } from "@test/phone/phone";
-import { launchApp, tap, textOf } from "@test/phone/screens";
+import { launchApp, tap, tapWidget, textOf } from "@test/phone/screens";
 import { auckland, givenUser } from "@test/phone/user";
 import { inSeoul } from "@test/weather";
 
@@ -20,7 +20,6 @@ const launchAt = (time, route) => {
     setClock(time);
     return launchApp(route);
 };
-const tapWidget = () => phone.events.emit("url", { url: "weather-outfit://today" });
 
 beforeEach(() => givenUser());
 

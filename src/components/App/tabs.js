@@ -5,6 +5,15 @@ export const TABS = [
     { name: "settings", icon: "sliders" }
 ];
 
-/** The tab that a screen belongs to, or undefined for those that stand alone. */
+const STACKED_ON = { day: "forecast", premium: "settings" };
+
+// "/" is always about to be a day.
+const WEATHER_SCREENS = ["", "today", "tomorrow", "forecast", "day"];
+
+/** A screen's name, from its path or its route's name: "day" for "/day/2026-04-13". */
+export const screenOf = (path) => path.split("/").find(Boolean) ?? "";
+
 export const tabOf = (screen) =>
-    screen === "day" ? "forecast" : TABS.find(({ name }) => name === screen)?.name;
+    TABS.find(({ name }) => name === screen || name === STACKED_ON[screen])?.name;
+
+export const showsWeather = (screen) => WEATHER_SCREENS.includes(screen);

@@ -141,7 +141,7 @@ test("a screen that throws gives a translated message and a way to try again", a
         return <Today />;
     };
     givenUser({ language: "ko" });
-    await launchApp("/today", { today: Fragile });
+    await launchApp("/today", { "(tabs)/today": Fragile });
     logged.mockRestore();
     expect(screen.getByRole("heading")).toHaveTextContent(/^[가-힣 ]+$/);
 

@@ -39,7 +39,7 @@ const Onboarding = () => {
     const next = () => {
         if (index < STEPS.length - 1) return setIndex(index + 1);
         setOnboarded(true);
-        router.replace("/today");
+        router.dismissTo("/today");
     };
     const isSkip = name === "place" && !hasPlace;
     const nextKey = name === "comfort" ? "onboarding.finish" : "action.next";

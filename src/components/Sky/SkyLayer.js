@@ -1,12 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useEffect, useState } from "react";
-import { AccessibilityInfo, Animated, StyleSheet } from "react-native";
+import { useEffect, useId, useState } from "react";
+import { AccessibilityInfo, Animated, Platform, StyleSheet } from "react-native";
 import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 
 import { FADE_MS, GLOW, SKIES } from "./skies";
 
 const SkyLayer = ({ name, fadesIn }) => {
     const { stops, glow } = SKIES[name];
+    const glowId = useId();
     const [opacity] = useState(() => new Animated.Value(fadesIn ? 0 : 1));
 
     useEffect(() => {
@@ -18,7 +19,7 @@ const SkyLayer = ({ name, fadesIn }) => {
             Animated.timing(opacity, {
                 toValue: 1,
                 duration,
-                useNativeDriver: true
+                useNativeDriver: Platform.OS !== "web"
             }).start();
         });
         return () => {
@@ -29,9 +30,9 @@ const SkyLayer = ({ name, fadesIn }) => {
     return (
         <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
             <LinearGradient colors={stops} style={StyleSheet.absoluteFill} />
-            <Svg style={StyleSheet.absoluteFill}>
+            <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
                 <Defs>
-                    <RadialGradient id="glow">
+                    <RadialGradient id={glowId}>
                         <Stop
                             offset="0.15"
                             stopColor={glow.color}
@@ -40,7 +41,12 @@ const SkyLayer = ({ name, fadesIn }) => {
                         <Stop offset="1" stopColor={glow.color} stopOpacity={0} />
                     </RadialGradient>
                 </Defs>
-                <Circle cx={GLOW.x} cy={GLOW.y} r={GLOW.radius} fill="url(#glow)" />
+                <Circle
+                    cx={GLOW.x}
+                    cy={GLOW.y}
+                    r={GLOW.radius}
+                    fill={`url(#${glowId})`}
+                />
             </Svg>
         </Animated.View>
     );

@@ -1,4 +1,0 @@
-import afterOnboarding from "@/components/App/afterOnboarding";
-import Forecast from "@/components/Forecast/Forecast";
-
-export default afterOnboarding(Forecast);

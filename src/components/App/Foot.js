@@ -1,0 +1,30 @@
+import { usePathname } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import layout from "@/components/Common/layout";
+import WeatherFooter from "@/components/Weather/WeatherFooter";
+
+import TabBar from "./TabBar";
+import { screenOf, showsWeather, tabOf } from "./tabs";
+
+/** All that is pinned: the weather's source, where there is weather, and the tab bar. */
+const Foot = () => {
+    const { bottom } = useSafeAreaInsets();
+    const screen = screenOf(usePathname());
+    // Locations belongs to whichever tab it was opened from.
+    const [lastTab, setLastTab] = useState(tabOf(screen));
+    const tab = tabOf(screen) ?? lastTab;
+    if (tab !== lastTab) setLastTab(tab);
+
+    if (screen === "onboarding") return null;
+    return (
+        <View role="contentinfo" style={[layout.column, { paddingBottom: bottom }]}>
+            {showsWeather(screen) && <WeatherFooter />}
+            <TabBar active={tab} />
+        </View>
+    );
+};
+
+export default Foot;

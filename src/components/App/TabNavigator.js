@@ -1,0 +1,45 @@
+import { useNavigation } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
+import { getFocusedRouteNameFromRoute } from "expo-router/react-navigation";
+import { useState } from "react";
+import { useStore } from "react-redux";
+
+import { selectOpeningDay } from "@/hooks/useOpeningDay";
+
+import Backdrop from "./Backdrop";
+import KeptScreen from "./KeptScreen";
+import { screenOf, tabOf } from "./tabs";
+
+const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: "transparent" } };
+
+// The tabs share one sky, which fades from each one's to the next.
+const layOutTabs = ({ state, children }) => (
+    <Backdrop route={state.routes[state.index]}>{children}</Backdrop>
+);
+const layOutScreen = ({ children }) => <KeptScreen>{children}</KeptScreen>;
+
+// The frame draws it, so that it stays in reach under a stacked screen.
+const noTabBar = () => null;
+
+const TabNavigator = () => {
+    const store = useStore();
+    const stack = useNavigation();
+    // The tab that the app's first address names, or else the day to open on.
+    const [firstTab] = useState(() => {
+        const route = stack.getState().routes.at(-1);
+        const screen = screenOf(getFocusedRouteNameFromRoute(route) ?? route.name);
+        return tabOf(screen) ?? selectOpeningDay(store.getState(), Date.now());
+    });
+    return (
+        <Tabs
+            initialRouteName={firstTab}
+            backBehavior="initialRoute"
+            screenOptions={OPTIONS}
+            layout={layOutTabs}
+            screenLayout={layOutScreen}
+            tabBar={noTabBar}
+        />
+    );
+};
+
+export default TabNavigator;
