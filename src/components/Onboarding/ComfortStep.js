@@ -1,19 +1,21 @@
-import Label from "@/components/Common/Label";
+import { View } from "react-native";
+
+import layout from "@/components/Common/layout";
 import NotifySwitch from "@/components/Settings/NotifySwitch";
 import OwnHours from "@/components/Settings/OwnHours";
 import SensitivitySlider from "@/components/Settings/SensitivitySlider";
-import { useT } from "@/hooks/useWording";
 
-const ComfortStep = () => {
-    const t = useT();
-    return (
-        <>
-            <Label>{t("onboarding.comfortHelp")}</Label>
+import OutfitPreview from "./OutfitPreview";
+
+const ComfortStep = () => (
+    <>
+        <View style={layout.stack}>
+            <OutfitPreview />
             <SensitivitySlider />
-            <OwnHours />
-            <NotifySwitch />
-        </>
-    );
-};
+        </View>
+        <OwnHours />
+        <NotifySwitch />
+    </>
+);
 
 export default ComfortStep;

@@ -4,7 +4,6 @@ import { BackHandler, Platform } from "react-native";
 import { useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
-import Label from "@/components/Common/Label";
 import Page from "@/components/Common/Page";
 import useSetting from "@/hooks/useSetting";
 import { useT } from "@/hooks/useWording";
@@ -46,7 +45,9 @@ const Onboarding = () => {
 
     return (
         <Page
-            title={t(`onboarding.${name}`)}
+            title={index > 0 && t(`onboarding.${name}`)}
+            aside={t("onboarding.step", { step: index + 1, steps: STEPS.length })}
+            contentsKey={name}
             onBack={index > 0 ? () => setIndex(index - 1) : undefined}
             footer={
                 <Button
@@ -57,9 +58,6 @@ const Onboarding = () => {
                 />
             }
         >
-            <Label kind="note">
-                {t("onboarding.step", { step: index + 1, steps: STEPS.length })}
-            </Label>
             <Step onDone={next} />
         </Page>
     );

@@ -1,11 +1,19 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { SECOND } from "@/utils/time";
 
-import { setClock, wait } from "@test/phone/app";
+import { perform, setClock, wait } from "@test/phone/app";
 import { pendingNotices } from "@test/phone/notifications";
 import { phone } from "@test/phone/phone";
-import { addCity, isShown, launchApp, tap, tapButton, textOf } from "@test/phone/screens";
+import {
+    addCity,
+    isShown,
+    itemsShown,
+    launchApp,
+    tap,
+    tapButton,
+    textOf
+} from "@test/phone/screens";
 import { stored } from "@test/phone/storage";
 import { seoul, spotOf } from "@test/phone/user";
 
@@ -59,6 +67,35 @@ test("with no position to be had, it says so after ten seconds and offers the se
     await addCity("Tokyo");
     await tap("next");
     expect(textOf("place-name")).toBe("Tokyo");
+});
+
+test("the first screen says what the app is for", async () => {
+    await launchApp();
+    expect(screen.getByRole("heading", { name: /^Know what to wear/ })).toBeOnTheScreen();
+});
+
+test("going back to the second step shows the chosen city", async () => {
+    await reachPlaceStep();
+    expect(isShown("chosen-place")).toBe(false);
+    await addCity("Tokyo");
+    await tapButton("Back");
+    expect(textOf("chosen-place")).toContain("Tokyo");
+    expect(textOf("next")).toBe("Next");
+});
+
+test("the third step's outfit follows the slider", async () => {
+    await reachPlaceStep();
+    await tap("next");
+    const preview = () => itemsShown(screen.getByTestId("preview"));
+    const increment = { nativeEvent: { actionName: "increment" } };
+    const slideUp = () =>
+        perform(() =>
+            fireEvent(screen.getByTestId("sensitivity"), "accessibilityAction", increment)
+        );
+    expect(preview()).toEqual(["jacket", "longSleeve", "jeans"]);
+    await slideUp();
+    await slideUp();
+    expect(preview()).toEqual(["coat", "knit", "jeans"]);
 });
 
 test("a link leads to onboarding until that is done", async () => {
