@@ -1,3 +1,4 @@
+import { getLocales } from "expo-localization";
 import { useEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
@@ -44,12 +45,18 @@ export default function usePlaceSearch(typed) {
 
     useEffect(() => {
         if (!request.query || request.isCutOff) return;
-        let isLatest = true;
-        const settle = (reply) => isLatest && setAnswer({ request, ...reply });
+        const wanted = new AbortController();
+        const { signal } = wanted;
+        const options = {
+            ...request,
+            phoneLanguage: getLocales()[0].languageCode,
+            signal
+        };
+        const settle = (reply) => !signal.aborted && setAnswer({ request, ...reply });
         const timer = setTimeout(
             () =>
                 loadSearch()
-                    .then((service) => service.find(request.query, request))
+                    .then((service) => service.find(request.query, options))
                     .then(
                         (results) => settle({ results }),
                         (failure) => settle({ failure })
@@ -57,7 +64,7 @@ export default function usePlaceSearch(typed) {
             TYPING_PAUSE
         );
         return () => {
-            isLatest = false;
+            wanted.abort();
             clearTimeout(timer);
         };
     }, [request]);

@@ -36,7 +36,7 @@ test("asks the provider in its own format, and maps its reply", async () => {
     ]);
     const [url, { params }] = axios.get.mock.calls[0];
     expect(url).toBe("https://places.test/v1/search");
-    expect(params).toEqual({ name: "洛阳", count: 10, language: "zh" });
+    expect(params).toEqual({ name: "洛阳", count: 100, language: "zh" });
 });
 
 test("makes no request for a query that is too short or too long", async () => {
