@@ -8,10 +8,10 @@ import useAnnouncement from "@/hooks/useAnnouncement";
 import { useT } from "@/hooks/useWording";
 import { deletePlace } from "@/state/places/thunks";
 
-const DeletePlace = ({ place, onDone }) => {
+const DeletePlace = ({ place, fullName, onDone }) => {
     const t = useT();
     const dispatch = useDispatch();
-    const question = t("places.confirmDelete", { name: place.name });
+    const question = t("places.confirmDelete", { name: fullName });
     useAnnouncement(question);
     return (
         <>

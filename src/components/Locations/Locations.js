@@ -1,84 +1,100 @@
-import { useEffect } from "react";
-import { Linking, Platform } from "react-native";
+import { useCallback, useEffect, useState } from "react";
+import { AccessibilityInfo, FlatList, Platform, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import Label from "@/components/Common/Label";
-import LinkRow from "@/components/Common/LinkRow";
 import Page from "@/components/Common/Page";
 import Section from "@/components/Common/Section";
-import useAfterPaint from "@/hooks/useAfterPaint";
-import { useT } from "@/hooks/useWording";
+import layout from "@/components/Common/layout";
+import { useWording } from "@/hooks/useWording";
 import { checkLocationPermission } from "@/state/device/thunks";
 import { addPlace, choosePlace } from "@/state/places/thunks";
 import { selectActiveKey } from "@/state/selectors";
+import { toastShown } from "@/state/toast";
 import { goBack } from "@/utils/links";
 
+import AllowLocationRow from "./AllowLocationRow";
 import CurrentLocationRow from "./CurrentLocationRow";
 import PlaceRow from "./PlaceRow";
 import PlaceSearchBox from "./PlaceSearchBox";
-
-const SCREENFUL = 10;
+import { areaOfSaved } from "./tellApart";
 
 const leave = () => goBack("/today");
 
 const Locations = () => {
-    const t = useT();
+    const { t, series } = useWording();
     const dispatch = useDispatch();
     const places = useSelector((state) => state.places);
     const activeKey = useSelector(selectActiveKey);
     const isDenied = useSelector((state) => state.device.locationPermission === "denied");
-    // Places below the screen's edge follow a frame later.
-    const drawn = useAfterPaint() ? places : places.slice(0, SCREENFUL);
+    const [lastPick, setLastPick] = useState(null);
 
     useEffect(() => {
         dispatch(checkLocationPermission());
     }, [dispatch]);
 
     const add = (result) => {
-        const isAdded = dispatch(addPlace(result));
+        const pick = dispatch(addPlace(result));
+        if (!pick) return false;
+        const values = { name: pick.place.name };
+        if (pick.isNew)
+            AccessibilityInfo.announceForAccessibility(t("places.added", values));
+        else dispatch(toastShown({ key: "places.alreadySaved", values }));
         // Whoever had no place came here only to get one.
-        if (isAdded && activeKey === null) leave();
-        return isAdded;
+        if (activeKey === null) leave();
+        else setLastPick(pick);
+        return true;
     };
-    const choose = (id) => {
-        dispatch(choosePlace(id));
-        leave();
-    };
+    const choose = useCallback(
+        (id) => {
+            dispatch(choosePlace(id));
+            leave();
+        },
+        [dispatch]
+    );
 
     return (
-        <Page title={t("places.title")} onBack={leave}>
-            <PlaceSearchBox onPick={add} />
-            <Section title={t("places.saved")}>
-                <CurrentLocationRow
-                    testID="current-location"
-                    title={t("places.current")}
-                    isHidden={isDenied}
-                    onChosen={leave}
-                />
-                {drawn.map((place) => (
-                    <PlaceRow
-                        key={place.id}
-                        place={place}
-                        isActive={place.id === activeKey}
-                        hasNamesake={places.some(
-                            (other) => other !== place && other.name === place.name
-                        )}
-                        onChoose={() => choose(place.id)}
-                    />
-                ))}
-                {places.length === 0 && <Label kind="note">{t("places.none")}</Label>}
-            </Section>
-            {/* Android reports an expired "Only this time" as a refusal, so leave a way back. */}
-            {isDenied && Platform.OS !== "web" && (
-                <LinkRow
-                    testID="allow-location"
-                    title={t("places.useCurrent")}
-                    detail={t("action.systemSettings")}
-                    onPress={() => Linking.openSettings()}
+        <Page
+            title={t("places.title")}
+            onBack={leave}
+            Scroller={FlatList}
+            contentContainerStyle={layout.page}
+            // Android would take a field that scrolls out of sight away from the keyboard.
+            removeClippedSubviews={false}
+            ListHeaderComponentStyle={styles.header}
+            ListHeaderComponent={
+                <>
+                    <PlaceSearchBox onPick={add} />
+                    <Section title={t("places.saved")}>
+                        <CurrentLocationRow
+                            testID="current-location"
+                            title={t("places.current")}
+                            isHidden={isDenied}
+                            onChosen={leave}
+                        />
+                    </Section>
+                </>
+            }
+            data={places}
+            renderItem={({ item: place }) => (
+                <PlaceRow
+                    place={place}
+                    area={series(areaOfSaved(place, places))}
+                    isActive={place.id === activeKey}
+                    pick={lastPick?.place.id === place.id ? lastPick : null}
+                    onChoose={choose}
                 />
             )}
-        </Page>
+            ListEmptyComponent={<Label kind="note">{t("places.none")}</Label>}
+            ListFooterComponent={
+                isDenied && Platform.OS !== "web" ? <AllowLocationRow /> : null
+            }
+        />
     );
 };
+
+const styles = StyleSheet.create({
+    header: { gap: 18 }
+});
 
 export default Locations;

@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Icon from "@/components/Common/Icon";
 import IconButton from "@/components/Common/IconButton";
 import Row from "@/components/Common/Row";
 import layout from "@/components/Common/layout";
+import useReveal from "@/components/Common/useReveal";
 import { useT } from "@/hooks/useWording";
 import { colors } from "@/utils/theme";
 
@@ -13,22 +14,37 @@ import RenamePlace from "./RenamePlace";
 
 const FORMS = { rename: RenamePlace, delete: DeletePlace };
 
-const PlaceRow = ({ place, isActive, hasNamesake, onChoose }) => {
+/** `area` tells it from its namesakes. Each new `pick` of it scrolls it into view. */
+const PlaceRow = ({ place, area, isActive, pick, onChoose }) => {
     const t = useT();
+    const [ref, reveal] = useReveal();
     const [form, setForm] = useState(null);
     const Form = FORMS[form];
-    const { name } = place;
+    const name = area ? t("places.nameWithArea", { name: place.name, area }) : place.name;
+
+    useEffect(() => {
+        if (pick) reveal();
+    }, [pick, reveal]);
+
+    useEffect(() => {
+        if (form) reveal();
+    }, [form, reveal]);
+
     return (
-        <View testID="place-row" style={[layout.glass, Form ? styles.form : styles.row]}>
+        <View
+            ref={ref}
+            testID="place-row"
+            style={[layout.glass, Form ? styles.form : styles.row]}
+        >
             {Form ? (
-                <Form place={place} onDone={() => setForm(null)} />
+                <Form place={place} fullName={name} onDone={() => setForm(null)} />
             ) : (
                 <>
                     <Row
-                        title={name}
-                        detail={hasNamesake && place.area}
+                        title={place.name}
+                        detail={area}
                         aria-current={isActive}
-                        onPress={onChoose}
+                        onPress={() => onChoose(place.id)}
                         style={layout.fill}
                     >
                         {isActive && <Icon name="check" color={colors.sun} />}
@@ -54,4 +70,4 @@ const styles = StyleSheet.create({
     form: { gap: 12, padding: 14 }
 });
 
-export default PlaceRow;
+export default memo(PlaceRow);

@@ -1,20 +1,29 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import Button from "@/components/Common/Button";
 import Field from "@/components/Common/Field";
 import Label from "@/components/Common/Label";
-import Row from "@/components/Common/Row";
 import layout from "@/components/Common/layout";
 import usePlaceSearch from "@/hooks/usePlaceSearch";
-import { useWording } from "@/hooks/useWording";
+import { useT } from "@/hooks/useWording";
+
+import PlaceResult from "./PlaceResult";
+
+const hasLatinLetters = (text) => /[a-z]/i.test(text.normalize("NFKD"));
 
 /** `onPick(result)` gives true if it took the place, which empties the box. */
 const PlaceSearchBox = ({ onPick }) => {
-    const { t, series } = useWording();
+    const t = useT();
     const [typed, setTyped] = useState("");
     const { results, failure, isSearching, retry } = usePlaceSearch(typed);
     const hasNoMatch = typed.trim() !== "" && !isSearching && !failure && !results.length;
+    const noMatch = hasLatinLetters(typed) ? "noResults" : "noResultsTryLatin";
+
+    const pick = (result) => {
+        Keyboard.dismiss();
+        if (onPick(result)) setTyped("");
+    };
 
     return (
         <View style={layout.stack}>
@@ -30,17 +39,16 @@ const PlaceSearchBox = ({ onPick }) => {
                 enterKeyHint="search"
             />
             {results.map((result, index) => (
-                <Row
+                <PlaceResult
                     // By position, so that a keystroke rewrites the rows in place.
                     key={index}
-                    testID="place-result"
-                    title={result.name}
-                    detail={series([result.region, result.country])}
-                    onPress={() => onPick(result) && setTyped("")}
+                    result={result}
+                    results={results}
+                    onPress={() => pick(result)}
                 />
             ))}
             <View aria-live="polite">
-                {hasNoMatch && <Label>{t("search.noResults")}</Label>}
+                {hasNoMatch && <Label>{t(`search.${noMatch}`)}</Label>}
                 {isSearching && <Label kind="note">{t("search.searching")}</Label>}
                 {!isSearching && results.length > 0 && (
                     <Label kind="fine">{t("search.credit")}</Label>

@@ -4,11 +4,10 @@ export const MAX_NAME_LENGTH = 40;
 
 // No 40 characters of any script or emoji take this many code units.
 const MAX_CODE_UNITS = 2000;
-const VISIBLE = /[^\s\u00ad\u200b-\u200f\u2060\u3164]/;
 
-/** The key of what is wrong with a trimmed name, or null. */
+/** The key of what is wrong with a name that has been through `plainText`, or null. */
 export const nameProblem = (name) => {
-    if (!VISIBLE.test(name)) return "places.nameEmpty";
+    if (!name) return "places.nameEmpty";
     const isTooLong =
         name.length > MAX_CODE_UNITS || countGraphemes(name) > MAX_NAME_LENGTH;
     return isTooLong ? "places.nameTooLong" : null;

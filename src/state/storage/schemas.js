@@ -6,6 +6,7 @@ import { LANGUAGE_CODES, preferredLanguage } from "@/i18n/languages";
 import { SAMPLE_OUTCOMES, SAMPLE_WEEKS } from "@/services/sampleChoices";
 import { FREE_NOTIFY_TIME, NOTIFY_TIMES } from "@/state/entitlement/premium";
 import { CURRENT } from "@/state/places/slice";
+import plainText from "@/utils/plainText";
 import { isKnownZone } from "@/utils/time";
 
 // A missing or invalid field takes its default, so adding one needs no migration. Fields
@@ -56,8 +57,8 @@ export const settingsSchema = v.looseObject({
 export const placeSchema = v.pipe(
     v.looseObject({
         id: orNull(text),
-        name: orNull(text),
-        area: v.fallback(v.string(), ""),
+        name: orNull(v.pipe(text, v.transform(plainText), v.nonEmpty())),
+        area: v.fallback(v.pipe(text, v.maxLength(250), v.transform(plainText)), ""),
         lat: within(90),
         lon: within(180),
         // Without a zone, the provider is asked for it.
