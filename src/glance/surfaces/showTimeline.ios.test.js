@@ -81,6 +81,16 @@ test("the watch's timeline stays under 32 KB, since iOS refuses a large one", as
     expect(Buffer.byteLength(sentToWatch().timeline)).toBeLessThan(32 * 1024);
 });
 
+test("the watch gets a timeline though its session starts only when first used", async () => {
+    let startedAt;
+    mockWatch.getIsWatchAppInstalled.mockImplementation(async () => {
+        startedAt ??= Date.now();
+        return Date.now() - startedAt >= 300;
+    });
+    await showTimeline(entries);
+    expect(mockWatch.updateApplicationContext).toHaveBeenCalledTimes(1);
+});
+
 test("without a watch, only the widget is updated", async () => {
     mockWatch.getIsWatchAppInstalled.mockResolvedValue(false);
     await showTimeline(entries);

@@ -5,13 +5,14 @@ import {
 
 import { SECOND, delay } from "@/utils/time";
 
-// The import starts the session. It drops what is sent before it is active, and does not
-// say when that is.
-const sessionStarted = delay(SECOND);
+// The first call starts the session. Until that is active it sees no watch, and nothing
+// says when it is: so a "no" is asked about again.
+const hasWatch = async () =>
+    (await getIsWatchAppInstalled()) ||
+    delay(SECOND).then(() => getIsWatchAppInstalled());
 
 export default async function sendToWatch(entries) {
-    await sessionStarted;
-    if (!(await getIsWatchAppInstalled())) return;
+    if (!(await hasWatch())) return;
     // What is left is `GlanceEntry` in the watch's Swift.
     const drawn = entries.map(
         ({ periods, uv, uvBand, premiumLine, item, ...rest }) => rest
