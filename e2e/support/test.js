@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 
+import isStagedFailure from "../../test/isStagedFailure";
 import { driveApp } from "./app";
 import { BUILDS } from "./builds";
 import { startClock } from "./clock";
@@ -37,6 +38,7 @@ export const test = base.extend({
         async ({ page, provider, baseURL }, provide) => {
             const heard = [];
             page.on("console", (message) => {
+                if (isStagedFailure(message.text())) return;
                 if (!isAboutSpoiledRequest(message, provider))
                     heard.push(`${message.type()}: ${message.text()}`);
             });

@@ -7,12 +7,12 @@ const TIMEOUT = 15 * SECOND;
 
 /** The reply's body. Broken JSON arrives as a string, for the caller's schema to refuse. */
 export default async function askProvider(url, params) {
+    // Both services use it, so a plain import would be bundled into the launch.
+    const { default: axios } = await import("axios").catch(ServiceError.throwUnreachable);
     // A timer of our own also ends a reply that trickles in, on every platform alike.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), TIMEOUT);
     try {
-        // Imported by both services, it would be bundled into the launch.
-        const { default: axios } = await import("axios");
         const { data } = await axios.get(url, {
             params: { ...params, apikey: env.providerKey || undefined },
             signal: deadline.signal
@@ -20,10 +20,10 @@ export default async function askProvider(url, params) {
         return data;
     } catch (error) {
         if (deadline.signal.aborted) throw new ServiceError("slow");
+        if (!error.isAxiosError) throw error;
         const status = error.response?.status;
-        throw status >= 300
-            ? ServiceError.fromStatus(status)
-            : new ServiceError("unreachable");
+        if (status >= 300) throw ServiceError.fromStatus(status);
+        ServiceError.throwUnreachable(error);
     } finally {
         clearTimeout(timer);
     }

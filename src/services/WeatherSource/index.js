@@ -10,13 +10,13 @@ const loadSource = () =>
 export default {
     /**
      * A WeatherSnapshot, or a ServiceError. `timezone` is null for the current location;
-     * `sample` picks the local version's week and outcome.
+     * `options` has the `phoneZone`, and the local version's `week` and `outcome`.
      */
-    async fetch(lat, lon, timezone, sample) {
+    async fetch(lat, lon, timezone, options) {
         // Loaded on demand: drawing the cached outfit needs neither version.
-        const { default: source } = await loadSource().catch(() => {
-            throw new ServiceError("unreachable");
-        });
-        return source.fetch(lat, lon, timezone, sample);
+        const { default: source } = await loadSource().catch(
+            ServiceError.throwUnreachable
+        );
+        return source.fetch(lat, lon, timezone, options);
     }
 };

@@ -1,7 +1,7 @@
 import { safeParse } from "valibot";
 
 import ServiceError from "@/services/ServiceError";
-import { HOUR, SECOND, isKnownZone, toLocalTime } from "@/utils/time";
+import { HOUR, MINUTE, SECOND, isKnownZone, minuteOf, toLocalTime } from "@/utils/time";
 
 import hourPoint from "./hourPoint";
 import makeSnapshot from "./makeSnapshot";
@@ -17,13 +17,19 @@ const readingsOf = (atStamp, overHour) => ({
     code: overHour("weather_code")
 });
 
-const rowsOf = (hourly) =>
+// Asked in GMT, a zone like India's gets stamps at half past its own hours.
+const pastTheHour = ([stamp = 0], timezone, now) => {
+    const latest = now - ((now - stamp * SECOND) % HOUR);
+    return minuteOf(toLocalTime(latest, timezone)) * MINUTE;
+};
+
+const rowsOf = (hourly, shift) =>
     hourly.time.map((stamp, index) => {
         const inRow = (row) => (name) => hourly[name]?.[row] ?? null;
         // Chance, code and UV cover the hour that ends at their stamp: the next row's.
         const isFollowed = (hourly.time[index + 1] - stamp) * SECOND === HOUR;
         return {
-            at: stamp * SECOND,
+            at: stamp * SECOND - shift,
             ...readingsOf(inRow(index), isFollowed ? inRow(index + 1) : () => null)
         };
     });
@@ -45,7 +51,11 @@ export default function readReply(body, { lat, lon, timezone: askedZone }, now) 
     const timezone = success && (askedZone ?? reply.timezone);
     if (!isKnownZone(timezone)) throw new ServiceError("unreadable");
 
-    const rows = rowsOf(reply.hourly);
+    const rows = rowsOf(reply.hourly, pastTheHour(reply.hourly.time, timezone, now));
+    const usable = rows.filter((row) => row.tempC !== null);
+    if (!usable.length) throw new ServiceError("unreadable");
+    if (now < rows[0].at || now >= rows.at(-1).at + HOUR) throw new ServiceError("clock");
+
     const presentRow = rows.find(({ at }) => at <= now && now < at + HOUR);
     const current = currentOf(reply.current, presentRow, now);
     if (current.tempC === null) throw new ServiceError("unreadable");
@@ -59,9 +69,7 @@ export default function readReply(body, { lat, lon, timezone: askedZone }, now) 
             lon,
             timezone,
             current: pointAt(presentRow?.at ?? now, current),
-            hourly: rows
-                .filter((row) => row.tempC !== null)
-                .map((row) => pointAt(row.at, row))
+            hourly: usable.map((row) => pointAt(row.at, row))
         },
         now
     );
