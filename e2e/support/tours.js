@@ -111,7 +111,7 @@ async function tourTroubles({ app, clock, context, page, provider }, language, l
     await expect.poll(() => provider.forecasts).toHaveLength(1);
     await stop("Loading", message);
     await clock.pass(15 * SECOND);
-    await stop("No weather, with a toast", get("toast"));
+    await stop("No weather", get("retry"));
 
     provider.fault = null;
     provider.weather = () => ({ temp: -12, feels: -18, chance: 100, code: 73, wind: 45 });
@@ -120,6 +120,7 @@ async function tourTroubles({ app, clock, context, page, provider }, language, l
     await expect(get("outfit")).toBeVisible();
     await launchOffline(page);
     await app.reopenAfter(22 * HOUR, "/today");
+    await stop("A toast", get("toast"));
     await get("toast").getByRole("button").click();
     await expect(get("stale")).toBeVisible();
     await stop("Stale, in deep winter", get("plan-step"));

@@ -13,14 +13,28 @@ const morningOf = (date, { settings, entitlement, phoneZone }) => {
     return isPremiumAt(entitlement, Math.max(free, chosen)) ? chosen : free;
 };
 
+const isAhead = (date, scene, now, sentIds) =>
+    morningOf(date, scene) > now && !sentIds.includes(date);
+
+/** Those of `notices` whose morning is still ahead, at the time that is now chosen. */
+export const retimeNotices = (notices, scene, now, sentIds) =>
+    notices
+        .filter(({ id }) => isAhead(id, scene, now, sentIds))
+        .map((notice) => ({
+            ...notice,
+            fireAt: new Date(morningOf(notice.id, scene)).toISOString()
+        }))
+        .sort((first, second) => Date.parse(first.id) - Date.parse(second.id));
+
 /**
  * The ScheduledNotices for the mornings ahead: up to five that the snapshot covers, then
- * one that asks to open the app. A notice's id is its date on the phone.
+ * one that asks to open the app. A notice's id is its date on the phone; `sentIds` have
+ * had theirs.
  */
-export default function planNotices(scene, now) {
+export default function planNotices(scene, now, sentIds = []) {
     const { snapshot, settings, words, locationKey, phoneZone } = scene;
     const today = dateOf(toLocalTime(now, phoneZone));
-    const first = morningOf(today, scene) > now ? today : addDays(today, 1);
+    const first = isAhead(today, scene, now, sentIds) ? today : addDays(today, 1);
 
     const mornings = Array.from({ length: MORNINGS + 1 }, (_, index) => {
         const id = addDays(first, index);

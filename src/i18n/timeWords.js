@@ -3,15 +3,19 @@ import moment from "moment";
 
 import { addDays, clockOf, dateOf, hourOf, toLocalTime } from "@/utils/time";
 
+// English has two orders of day and month; its formats.json holds the day-first one.
+const MONTH_FIRST = { dayMonth: "MMM D", date: "ddd, MMM D", fullDate: "MMMM D, YYYY" };
+
 /** Words for local times ("2026-06-12T08:00+12:00") and dates ("2026-06-12"). */
-export default function timeWords(t, { locale, uses24Hours, phoneZone }) {
+export default function timeWords(t, { locale, uses24Hours, isMonthFirst, phoneZone }) {
+    const ownPatterns = isMonthFirst && locale === "en" ? MONTH_FIRST : {};
     // A wall-clock reading is formatted as if in UTC, where no zone can shift it.
     const format = lruMemoize(
         (wall, pattern) =>
             moment
                 .utc(Date.parse(`${wall}Z`))
                 .locale(locale)
-                .format(t(`format.${pattern}`)),
+                .format(ownPatterns[pattern] ?? t(`format.${pattern}`)),
         { maxSize: 100 }
     );
     const formatClock = (clock, pattern) => format(`2000-01-01T${clock}`, pattern);

@@ -8,12 +8,7 @@ import { translatorFor, usableLanguage } from "./translator";
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Everything needed to word a fact for one user. */
-export default function createWording({
-    language: wanted,
-    unit,
-    uses24Hours,
-    phoneZone
-}) {
+export default function createWording({ language: wanted, unit, ...habits }) {
     const language = usableLanguage(wanted);
     const t = translatorFor(language);
     const item = (id) => t(ITEMS[id].labelKey);
@@ -24,7 +19,7 @@ export default function createWording({
         t,
         language,
         ...numberWords(t, unit),
-        ...timeWords(t, { locale: LANGUAGES[language].dates, uses24Hours, phoneZone }),
+        ...timeWords(t, { locale: LANGUAGES[language].dates, ...habits }),
         item,
         series,
         itemsInSentence,

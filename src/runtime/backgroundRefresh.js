@@ -1,15 +1,15 @@
 import { checkDevice } from "@/state/device/thunks";
 import { checkExpiry } from "@/state/entitlement/thunks";
-import { selectRequest } from "@/state/selectors";
-import { attendToPlace, refreshIfDue } from "@/state/weather/thunks";
+import { attendToPlaces, refreshIfDue } from "@/state/weather/thunks";
 
 import { whenLoaded } from "./store";
 
 // The app may have left a request running as it went to the background.
-const requestEnded = (store) =>
+const requestsEnded = (store) =>
     new Promise((resolve) => {
         const check = () => {
-            if (selectRequest(store.getState()).pendingId) return;
+            const requests = Object.values(store.getState().weather.requests);
+            if (requests.some(({ pendingId }) => pendingId)) return;
             unsubscribe();
             resolve();
         };
@@ -20,13 +20,15 @@ const requestEnded = (store) =>
 /** Ends when the writes, notices, widgets and watch are done. False if storage failed. */
 export default async function refreshInBackground() {
     const { store, isIntact, save, publish } = await whenLoaded();
-    if (!isIntact) return false;
+    // The process outlives a run, so a read that failed in the last one is tried again.
+    await save();
+    if (!isIntact()) return false;
 
     await Promise.all([store.dispatch(checkDevice()), store.dispatch(checkExpiry())]);
-    await store.dispatch(attendToPlace());
+    await store.dispatch(attendToPlaces());
     // A toast would wait for the next open, and be untrue by then.
     await store.dispatch(refreshIfDue({ isUnseen: true }));
-    await requestEnded(store);
+    await requestsEnded(store);
     await Promise.all([save(), publish()]);
     return true;
 }

@@ -2,6 +2,8 @@ import { isRunningInExpoGo } from "expo";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
+import { logError } from "@/utils/log";
+
 import refreshInBackground from "./backgroundRefresh";
 
 const TASK = "refresh-weather";
@@ -16,5 +18,7 @@ export default function setUpBackgroundTask() {
     );
     if (isRunningInExpoGo()) return;
     // Runs are best effort, and the notices and widgets are right without them.
-    registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }).catch(console.warn);
+    registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }).catch((error) =>
+        logError("registering the background task", error)
+    );
 }

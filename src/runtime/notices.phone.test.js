@@ -38,7 +38,10 @@ test("five mornings get an outfit and the sixth a reminder, never doubled", asyn
         ...Array(5).fill(MILD),
         "Open the app for today's outfit"
     ]);
-    const channels = Platform.OS === "android" ? [["morning", "Morning outfit"]] : [];
+    const channels =
+        Platform.OS === "android"
+            ? [["morning", { name: "Morning outfit", importance: "high" }]]
+            : [];
     expect([...phone.channels]).toEqual(channels);
 });
 
@@ -113,14 +116,15 @@ test("a failure to schedule is told, and made good at the next return", async ()
 });
 
 test.each(["settings", "places"])(
-    "with the %s unreadable they stay as they are, until the user says otherwise",
+    "with the %s unreadable they stay as they are, until the user turns them off",
     async (record) => {
         await launchStore();
         const before = pendingNotices();
         phone.unreadableRecords = [record];
         await launchStore();
+        await dispatch(settingsChanged({ unit: "F" }));
         expect(pendingNotices()).toEqual(before);
-        await dispatch(settingsChanged({ notifyEnabled: false, unit: "F" }));
+        await turnOff();
         expect(times()).toEqual([]);
     }
 );

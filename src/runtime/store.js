@@ -7,5 +7,5 @@ const getRuntime = () => (runtime ??= createRuntime());
 
 export const getStore = () => getRuntime().store;
 
-/** `{ store, isIntact, unread, save, publish, publishSoon }`, once storage is read. */
+/** The store, `listen`, and the saver's and publisher's functions, once storage is read. */
 export const whenLoaded = () => getRuntime().loading;

@@ -3,10 +3,16 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { wearerOf } from "@/advice/wearer";
 import createWording from "@/i18n/wording";
 import { sourceName } from "@/services/WeatherSource";
+import { distanceKm } from "@/utils/distance";
+import { OWN_CLOCK } from "@/utils/time";
 
 import { CURRENT } from "./places/slice";
 
+// A place's key is a saved place's id or "current". A selector that is given none answers
+// for the active place.
+
 const NO_REQUEST = {};
+const OTHER_PLACE_KM = 50;
 
 export const selectSettings = (state) => state.settings;
 
@@ -18,38 +24,49 @@ export const selectWearer = createSelector([selectSettings], wearerOf, {
     }
 });
 
-/** A saved place's id, "current", or null when there is no place to show. */
-export const selectActiveKey = ({ settings, places, device, weather }) => {
-    const { activeLocationId } = settings;
-    if (places.some(({ id }) => id === activeLocationId)) return activeLocationId;
+export const selectPlace = (state, key) =>
+    state.places.find(({ id }) => id === key) ?? null;
 
-    const permission = device.locationPermission;
-    const hasCurrent =
-        permission === "undetermined"
-            ? weather.snapshots[CURRENT] !== null
-            : permission !== "denied";
-    if (activeLocationId === CURRENT && hasCurrent) return CURRENT;
-    return places[0]?.id ?? (hasCurrent ? CURRENT : null);
+/** With permission undecided, the current location has only its last weather to show. */
+export const selectIsAvailable = (state, key) => {
+    if (key !== CURRENT) return selectPlace(state, key) !== null;
+    const permission = state.device.locationPermission;
+    return permission === "undetermined"
+        ? state.weather.snapshots[CURRENT] !== null
+        : permission !== "denied";
 };
 
-export const selectActivePlace = (state) => {
-    const key = selectActiveKey(state);
-    return state.places.find(({ id }) => id === key) ?? null;
-};
+/** The key of the place on screen, or null when there is none to show. */
+export const selectActiveKey = (state) =>
+    [state.settings.activeLocationId, state.places[0]?.id, CURRENT].find((key) =>
+        selectIsAvailable(state, key)
+    ) ?? null;
 
-/** False while the active place's snapshot is still to be read from storage. */
-export const selectIsCacheRead = (state) => {
-    const key = selectActiveKey(state);
-    return key === null || state.weather.snapshots[key] !== undefined;
-};
-
-/** The active place's snapshot, unless it is from another source or sample week. */
-export const selectSnapshot = (state) => {
-    const snapshot = state.weather.snapshots[selectActiveKey(state)];
-    if (snapshot?.source !== sourceName()) return null;
-    return !snapshot.week || snapshot.week === state.settings.sampleWeek
-        ? snapshot
+/** The place that the user has fixed for notices, widgets and the watch, or null. */
+export const selectFixedKey = (state) =>
+    selectIsAvailable(state, state.settings.noticePlaceId)
+        ? state.settings.noticePlaceId
         : null;
+
+export const selectNoticeKey = (state) => selectFixedKey(state) ?? selectActiveKey(state);
+
+/** The places whose weather is kept fresh. */
+export const selectFollowedKeys = (state) =>
+    [...new Set([selectActiveKey(state), selectFixedKey(state)])].filter(Boolean);
+
+export const selectActivePlace = (state) => selectPlace(state, selectActiveKey(state));
+
+/** False while the place's snapshot is still to be read from storage. */
+export const selectIsCacheRead = (state, key = selectActiveKey(state)) =>
+    key === null || state.weather.snapshots[key] !== undefined;
+
+/** Null if it is from another source or sample week, or a spot left far behind. */
+export const selectSnapshot = (state, key = selectActiveKey(state)) => {
+    const snapshot = state.weather.snapshots[key];
+    if (snapshot?.source !== sourceName()) return null;
+    if (snapshot.week && snapshot.week !== state.settings.sampleWeek) return null;
+    const position = key === CURRENT && state.device.position;
+    return position && distanceKm(snapshot, position) > OTHER_PLACE_KM ? null : snapshot;
 };
 
 export const selectPlaceZone = (state) =>
@@ -57,50 +74,25 @@ export const selectPlaceZone = (state) =>
     selectSnapshot(state)?.timezone ??
     state.device.phoneZone;
 
-export const selectRequest = (state) =>
-    state.weather.requests[selectActiveKey(state)] ?? NO_REQUEST;
+export const selectRequest = (state, key = selectActiveKey(state)) =>
+    state.weather.requests[key] ?? NO_REQUEST;
 
-const wordingOf = lruMemoize((language, unit, uses24Hours, phoneZone) =>
-    createWording({ language, unit, uses24Hours, phoneZone })
+/**
+ * Where to read the phone's time. Its `Date` is right even where its zone rules are old,
+ * but on Hermes it keeps the zone of the launch: after a change, the new zone's name serves.
+ */
+export const selectClockZone = ({ device }) =>
+    device.phoneZone === device.zoneAtLaunch ? OWN_CLOCK : device.phoneZone;
+
+const wordingOf = lruMemoize((language, unit, uses24Hours, isMonthFirst, phoneZone) =>
+    createWording({ language, unit, uses24Hours, isMonthFirst, phoneZone })
 );
 
-export const selectWording = ({ settings, device }) =>
-    wordingOf(settings.language, settings.unit, device.uses24Hours, device.phoneZone);
+export const selectWording = (state) => {
+    const { language, unit } = state.settings;
+    const { uses24Hours, isMonthFirst } = state.device;
+    return wordingOf(language, unit, uses24Hours, isMonthFirst, selectClockZone(state));
+};
 
 export const selectNotificationsOn = ({ settings, device }) =>
     settings.notifyEnabled && device.notificationPermission === "granted";
-
-/** All that the notices, the widgets and the watch are made from. */
-export const selectScene = createSelector(
-    [
-        selectSnapshot,
-        selectSettings,
-        (state) => state.entitlement,
-        selectWording,
-        (state) => state.device.phoneZone,
-        selectActiveKey,
-        selectWearer,
-        (state) =>
-            selectActivePlace(state)?.name ?? selectWording(state).t("places.current")
-    ],
-    (
-        snapshot,
-        settings,
-        entitlement,
-        words,
-        phoneZone,
-        locationKey,
-        wearer,
-        placeName
-    ) => ({
-        snapshot: settings.onboarded ? snapshot : null,
-        settings,
-        entitlement,
-        words,
-        phoneZone,
-        locationKey,
-        wearer,
-        placeName
-    }),
-    { memoize: lruMemoize, argsMemoize: lruMemoize }
-);

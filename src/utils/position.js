@@ -1,18 +1,40 @@
 import * as Location from "expo-location";
+import { Platform } from "react-native";
 
+import { logError } from "./log";
 import { SECOND } from "./time";
 
-export const POSITION_TIMEOUT = 10 * SECOND;
+const POSITION_TIMEOUT = 10 * SECOND;
 
-/** "granted", "denied" or "undetermined". On the web only `status` can be trusted. */
-export const locationPermission = async ({ ask = false } = {}) => {
-    const reply = ask
-        ? Location.requestForegroundPermissionsAsync()
-        : Location.getForegroundPermissionsAsync();
-    return reply.then(
-        ({ status }) => status,
-        () => "undetermined"
+/** `status` is "granted", "denied" or "undetermined". */
+const permissionFrom = (reply) =>
+    reply.then(
+        ({ status, canAskAgain }) => ({
+            status,
+            // This is how Android reports an "Only this time" that has run out.
+            mayHaveExpired:
+                Platform.OS === "android" && status === "denied" && canAskAgain
+        }),
+        (error) => {
+            logError("reading the location permission", error);
+            return { status: "undetermined" };
+        }
     );
+
+export const readLocationPermission = () =>
+    permissionFrom(Location.getForegroundPermissionsAsync());
+
+/** Shows the system's dialog, and ends as soon as it is answered. */
+export const askLocationPermission = () => {
+    let timer;
+    return new Promise((resolve) => {
+        permissionFrom(Location.requestForegroundPermissionsAsync()).then(resolve);
+        // A browser reports a yes only together with a position, which may never come.
+        timer = setInterval(async () => {
+            const permission = await readLocationPermission();
+            if (permission.status === "granted") resolve(permission);
+        }, SECOND);
+    }).finally(() => clearInterval(timer));
 };
 
 /** `{ lat, lon }`, or null when there is none to be had in time. */
@@ -29,6 +51,9 @@ export const readPosition = () =>
             .then(({ coords }) =>
                 resolve({ lat: coords.latitude, lon: coords.longitude })
             )
-            .catch(() => resolve(null))
+            .catch((error) => {
+                logError("reading the position", error);
+                resolve(null);
+            })
             .finally(() => clearTimeout(timer));
     });

@@ -1,4 +1,5 @@
 import { act, cleanupAsync } from "@testing-library/react-native/pure";
+import { runInThisContext } from "node:vm";
 
 import createRuntime from "@/runtime/createRuntime";
 import keepCurrent from "@/runtime/keepCurrent";
@@ -12,7 +13,16 @@ const STEP = 50;
 
 let running = null;
 
-export const runtime = () => (running ??= createRuntime());
+// Jest hands tests a copy of `process`, and `Date` follows only the real one's zone.
+const { env } = runInThisContext("process");
+
+// As on Hermes, `Date` keeps the zone that the phone had when the app started.
+const startProcess = () => {
+    env.TZ = phone.zoneRules ?? phone.zone;
+    return createRuntime();
+};
+
+export const runtime = () => (running ??= startProcess());
 export const select = (selector) => selector(runtime().store.getState());
 export const toastKey = () => select(({ toast }) => toast?.key ?? null);
 export const shownTemperature = () => select(selectSnapshot)?.current.tempC ?? null;

@@ -10,13 +10,13 @@ const asReported = (reply) =>
     isAndroid && reply.status === "undetermined" ? { ...reply, status: "denied" } : reply;
 
 export const expoNotifications = {
-    AndroidImportance: { DEFAULT: "default" },
+    AndroidImportance: { HIGH: "high" },
     getPermissionsAsync: () => readPermission("notifications").then(asReported),
     requestPermissionsAsync: () =>
         isAndroid && !phone.channels.size
             ? expoNotifications.getPermissionsAsync()
             : askPermission("notifications").then(asReported),
-    setNotificationChannelAsync: async (id, { name }) => phone.channels.set(id, name),
+    setNotificationChannelAsync: async (id, channel) => phone.channels.set(id, channel),
     async scheduleNotificationAsync(request) {
         await unlessHeld("schedule");
         if (!phone.canSchedule || request.trigger.date <= Date.now())
@@ -43,7 +43,14 @@ export const pendingNotices = () =>
         .map(({ trigger, content }) => ({ at: trigger.date, body: content.body }))
         .sort((first, second) => first.at - second.at);
 
-export const tapNotification = () => {
-    phone.lastTap = { actionIdentifier: "default" };
+/** The system shows the notices that are due, and forgets them. */
+export const deliverNotices = () => {
+    for (const [id, { trigger }] of phone.scheduled)
+        if (trigger.date <= Date.now()) phone.scheduled.delete(id);
+};
+
+/** Taps a notice that carries `data`. */
+export const tapNotification = (data = {}) => {
+    phone.lastTap = { notification: { request: { content: { data } } } };
     phone.events.emit("tap", phone.lastTap);
 };

@@ -110,7 +110,7 @@ test.each(["2026-11-09", "2026-11-15", "soon"])(
 test("with no cache, Retry counts down the minute and then works", async () => {
     phone.providerFailure = "slow";
     await launchApp();
-    expect(textOf("toast")).toContain("too slow");
+    expect(screen.getByText(/too slow/)).toBeOnTheScreen();
     await wait(30 * SECOND);
     expect(textOf("retry")).toMatch(/^Retry in 3[01] s$/);
     expect(screen.getByTestId("retry")).toBeDisabled();

@@ -1,14 +1,22 @@
 import { useEffect, useRef, useState } from "react";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import { chooseCurrentLocation } from "@/state/places/currentLocation";
-import { POSITION_TIMEOUT } from "@/utils/position";
+
+/** A failure is told only for as long as it is true. */
+const problemOf = (outcome, { locationPermission, positionStatus }) => {
+    if (outcome === "denied" && locationPermission === "denied")
+        return "failure.locationDenied";
+    return outcome === "noPosition" && positionStatus !== "found"
+        ? "failure.noPosition"
+        : null;
+};
 
 /** Makes the current location active, and then calls `onChosen` if still on screen. */
 export default function useCurrentLocation(onChosen) {
     const dispatch = useDispatch();
-    const [isLocating, setIsLocating] = useState(false);
-    const [problem, setProblem] = useState(null);
+    const [outcome, setOutcome] = useState(null);
+    const problem = useSelector((state) => problemOf(outcome, state.device));
     const isShown = useRef(true);
 
     useEffect(() => {
@@ -18,24 +26,12 @@ export default function useCurrentLocation(onChosen) {
         };
     }, []);
 
-    useEffect(() => {
-        if (!isLocating) return;
-        // A browser's permission request has no end until it has a position.
-        const timer = setTimeout(() => {
-            setIsLocating(false);
-            setProblem("failure.noPosition");
-        }, POSITION_TIMEOUT);
-        return () => clearTimeout(timer);
-    }, [isLocating]);
-
     const choose = async () => {
-        setProblem(null);
-        setIsLocating(true);
-        const outcome = await dispatch(chooseCurrentLocation());
-        setIsLocating(false);
-        setProblem(outcome);
-        if (!outcome && isShown.current) onChosen();
+        setOutcome("pending");
+        const result = await dispatch(chooseCurrentLocation());
+        setOutcome(result);
+        if (result === "chosen" && isShown.current) onChosen();
     };
 
-    return { choose, isLocating, problem };
+    return { choose, isLocating: outcome === "pending", problem };
 }

@@ -30,7 +30,7 @@ test("with both permissions granted, it leads to Today even in the evening", asy
 
     expect(screen).toHavePathname("/today");
     expect([textOf("place-name"), textOf("temperature")]).toEqual([
-        "Current location",
+        expect.stringContaining("Current location"),
         "15°"
     ]);
     expect(phone.dialogs).toEqual(["location", "notifications"]);

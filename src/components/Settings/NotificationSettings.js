@@ -7,6 +7,7 @@ import openExactAlarmSetting from "@/services/Notifier/exactAlarms";
 import { selectNotificationsOn } from "@/state/selectors";
 
 import NextNotice from "./NextNotice";
+import NoticePlace from "./NoticePlace";
 import NotifySwitch from "./NotifySwitch";
 import NotifyTime from "./NotifyTime";
 
@@ -17,6 +18,7 @@ const NotificationSettings = () => {
         <Section title={t("settings.notifications")}>
             <NotifySwitch />
             <NotifyTime />
+            <NoticePlace />
             {isOn && <NextNotice />}
             {isOn && openExactAlarmSetting && (
                 <LinkRow

@@ -3,14 +3,21 @@ import { useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
 import Message from "@/components/Common/Message";
+import useAnnouncement from "@/hooks/useAnnouncement";
 import { useT } from "@/hooks/useWording";
-import { selectActiveKey, selectIsCacheRead, selectRequest } from "@/state/selectors";
+import {
+    selectActiveKey,
+    selectIsCacheRead,
+    selectRequest,
+    selectSnapshot
+} from "@/state/selectors";
 import { selectTarget } from "@/state/weather/refreshTimes";
 
 import RetryButton from "./RetryButton";
 
 const selectHasNoPosition = (state) =>
-    state.device.positionStatus === "failed" && selectTarget(state) === null;
+    state.device.positionStatus === "failed" &&
+    selectTarget(state, selectActiveKey(state)) === null;
 
 /** Why there is no outfit yet, and what to do about it. */
 const NoWeather = () => {
@@ -19,6 +26,11 @@ const NoWeather = () => {
     const isCacheRead = useSelector(selectIsCacheRead);
     const hasNoPosition = useSelector(selectHasNoPosition);
     const { failure } = useSelector(selectRequest);
+    const hasRunOut = useSelector(selectSnapshot) !== null;
+    const cause = hasNoPosition
+        ? t("failure.noPosition")
+        : failure && t(`failure.${failure.kind}`, failure);
+    useAnnouncement(cause);
     const addCity = {
         title: t("weather.addCity"),
         onPress: () => router.push("/locations")
@@ -36,17 +48,12 @@ const NoWeather = () => {
             </Message>
         );
     }
-    if (!failure && !hasNoPosition)
-        return <Message icon="loader" title={t("weather.loading")} />;
+    if (!cause) return <Message icon="loader" title={t("weather.loading")} />;
     return (
         <Message
             icon="cloud-off"
-            title={t("weather.noWeather")}
-            detail={
-                hasNoPosition
-                    ? t("failure.noPosition")
-                    : t(`failure.${failure.kind}`, failure)
-            }
+            title={t(hasRunOut ? "weather.runOut" : "weather.noWeather")}
+            detail={cause}
         >
             <RetryButton />
             {hasNoPosition && <Button isQuiet {...addCity} />}

@@ -9,13 +9,15 @@ import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
 import layout from "@/components/Common/layout";
 import { useT } from "@/hooks/useWording";
+import { CURRENT } from "@/state/places/slice";
 import { selectActiveKey, selectActivePlace } from "@/state/selectors";
+
+import CurrentTitle from "./CurrentTitle";
 
 const PlaceBar = ({ aside, onBack }) => {
     const t = useT();
     const place = useSelector(selectActivePlace);
-    const hasPlace = useSelector(selectActiveKey) !== null;
-    const name = place?.name ?? t(hasPlace ? "places.current" : "places.title");
+    const isCurrent = useSelector(selectActiveKey) === CURRENT;
     return (
         <View style={[layout.spread, styles.bar]}>
             <View style={styles.place}>
@@ -35,9 +37,13 @@ const PlaceBar = ({ aside, onBack }) => {
                         onPress={() => router.push("/locations")}
                         style={styles.place}
                     >
-                        <Label kind="title" testID="place-name" style={styles.name}>
-                            {name}
-                        </Label>
+                        {isCurrent ? (
+                            <CurrentTitle />
+                        ) : (
+                            <Label kind="title" testID="place-name" style={styles.name}>
+                                {place?.name ?? t("places.title")}
+                            </Label>
+                        )}
                         <Icon name="chevron-down" />
                     </Touchable>
                 </View>

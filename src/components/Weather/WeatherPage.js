@@ -7,6 +7,7 @@ import { refreshNow } from "@/state/weather/thunks";
 import Ad from "./Ad";
 import NoWeather from "./NoWeather";
 import PlaceBar from "./PlaceBar";
+import PlaceNote from "./PlaceNote";
 import PullToRefresh from "./PullToRefresh";
 
 /**
@@ -28,6 +29,7 @@ const WeatherPage = ({ aside, onBack, children, ...scrolling }) => {
             {...scrolling}
         >
             <PlaceBar aside={aside} onBack={onBack} />
+            <PlaceNote />
             {children ?? <NoWeather />}
             <Ad />
         </PullToRefresh>

@@ -1,5 +1,7 @@
 import { isRunningInExpoGo } from "expo";
 
+import { logError } from "@/utils/log";
+
 /**
  * Hands the entries to each surface, whatever becomes of the others. Surfaces come as
  * loaders because their native modules throw on import in Expo Go, which lacks them.
@@ -13,7 +15,7 @@ export default async function showOnSurfaces(loaders, entries) {
                 await show(entries);
             } catch (error) {
                 // The next foreground sends the timeline again.
-                console.warn("A widget or the watch missed the timeline.", error);
+                logError("updating a widget or the watch", error);
             }
         })
     );

@@ -2,7 +2,7 @@ import { isRunningInExpoGo } from "expo";
 import { AppRegistry, NativeModules } from "react-native";
 
 import registerWidgets from "@/runtime/widgets/registerWidgets";
-import { selectScene } from "@/state/selectors";
+import { selectScene } from "@/state/scene";
 
 import { sceneOf } from "@test/weather";
 
@@ -14,9 +14,11 @@ jest.mock("expo", () => ({
     ...jest.requireActual("expo"),
     isRunningInExpoGo: jest.fn()
 }));
-jest.mock("@/state/selectors", () => ({ selectScene: jest.fn() }));
+jest.mock("@/state/device/thunks", () => ({ checkLocationPermission: jest.fn() }));
+jest.mock("@/state/scene", () => ({ selectScene: jest.fn() }));
+jest.mock("@/state/weather/thunks", () => ({ readFollowedCaches: jest.fn() }));
 jest.mock("@/runtime/store", () => ({
-    whenLoaded: async () => ({ store: { getState: () => ({}) } })
+    whenLoaded: async () => ({ store: { getState: () => ({}), dispatch: () => {} } })
 }));
 
 // Only the Java side is a stand-in: the library builds each tree as it does on a phone.

@@ -1,7 +1,6 @@
 import moment from "moment";
 
 import { readRecord, writeRecord } from "@/utils/records";
-import { MINUTE } from "@/utils/time";
 
 // The local version: a test store with its own record of purchases. Nothing is charged.
 
@@ -23,25 +22,30 @@ const entitlement = async () => {
     };
 };
 
+const sell = async (productId, outcome) => {
+    // Like a real store, it sells no second subscription.
+    const held = await entitlement();
+    if (held.isPremium) return held;
+    if (outcome === "cancel") return null;
+    if (outcome === "failure") throw new Error("The test purchase failed");
+
+    const { months } = PRODUCTS.find(({ id }) => id === productId);
+    const end = moment.utc().add(outcome === "lapse" ? { minutes: 1 } : { months });
+    await writeRecord(RECORD, { productId, expiresAt: end.toISOString() });
+    return entitlement();
+};
+
+let sale = null;
+
 export default {
     products: () => PRODUCTS,
     entitlement,
     restore: entitlement,
 
-    /** The new Entitlement, or null if the buyer cancels. `outcome` is what to act out. */
-    async buy(productId, outcome = "success") {
-        if (outcome === "cancel") return null;
-        if (outcome === "failure") throw new Error("The test purchase failed");
-
-        // Time already paid for is kept.
-        const held = await entitlement();
-        const start = moment.utc(held.isPremium ? held.expiresAt : Date.now());
-        const { months } = PRODUCTS.find(({ id }) => id === productId);
-        const end =
-            outcome === "lapse"
-                ? new Date(Date.now() + MINUTE)
-                : start.add(months, "months");
-        await writeRecord(RECORD, { productId, expiresAt: end.toISOString() });
-        return entitlement();
-    }
+    /**
+     * The Entitlement, or null if the buyer cancels. `outcome` is what to act out. A call
+     * made while a purchase is under way joins that one.
+     */
+    buy: (productId, outcome = "success") =>
+        (sale ??= sell(productId, outcome).finally(() => (sale = null)))
 };

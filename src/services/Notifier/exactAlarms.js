@@ -1,2 +1,2 @@
-// Only Android needs leave to deliver on the minute.
+// Only Android needs permission to deliver on the minute.
 export default null;

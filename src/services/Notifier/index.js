@@ -7,7 +7,8 @@ const nameChannel = (name) =>
     Platform.OS === "android" &&
     Notifications.setNotificationChannelAsync(CHANNEL, {
         name,
-        importance: Notifications.AndroidImportance.DEFAULT
+        // Android shows a banner only from this level up.
+        importance: Notifications.AndroidImportance.HIGH
     });
 
 export default {
@@ -35,34 +36,36 @@ export default {
     },
 
     /** Replaces the notice that has the same id. */
-    async schedule({ id, fireAt, title, body, locationKey, channelName }) {
+    async schedule({ id, fireAt, title, body, date, locationKey, channelName }) {
         await nameChannel(channelName);
         await Notifications.scheduleNotificationAsync({
             identifier: id,
-            // iOS hands a dated trigger back as an interval, so the date rides along.
-            content: { title, body, data: { fireAt, locationKey } },
+            // iOS hands a dated trigger back as an interval, so `fireAt` is kept as data.
+            content: { title, body, sound: true, data: { fireAt, date, locationKey } },
             trigger: { type: "date", date: new Date(fireAt), channelId: CHANNEL }
         });
     },
 
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
-    /** `onTap` also hears of the tap that launched the app. */
+    /** `onTap({ date })` gets the day of a tapped notice, even one that launched the app. */
     listen({ onTap }) {
         // Without a handler, one that fires while the app is open is not shown.
         Notifications.setNotificationHandler({
             handleNotification: async () => ({
                 shouldShowBanner: true,
                 shouldShowList: true,
-                shouldPlaySound: false,
+                // Without the sound, Android drops the banner too.
+                shouldPlaySound: true,
                 shouldSetBadge: false
             })
         });
-        const tapped = () => {
+        const tapped = ({ notification }) => {
             Notifications.clearLastNotificationResponse();
-            onTap();
+            onTap({ date: notification.request.content.data?.date });
         };
-        if (Notifications.getLastNotificationResponse()) tapped();
+        const launching = Notifications.getLastNotificationResponse();
+        if (launching) tapped(launching);
         const subscription =
             Notifications.addNotificationResponseReceivedListener(tapped);
         return () => subscription.remove();

@@ -1,4 +1,4 @@
-import { readRecord, writeRecord } from "@/utils/records";
+import { readList, writeRecord } from "@/utils/records";
 
 const RECORD = "notices";
 
@@ -26,9 +26,7 @@ export default function createLocalNotifier() {
 
     let restoring;
     const restored = () =>
-        (restoring ??= readRecord(RECORD).then(({ data }) => {
-            if (Array.isArray(data)) data.filter(Boolean).forEach(arm);
-        }));
+        (restoring ??= readList(RECORD).then((stored) => stored.forEach(arm)));
 
     return {
         // It shows its notices inside the app, which needs nobody's consent.

@@ -1,6 +1,7 @@
 import { HOUR } from "@/utils/time";
 
 import { killApp, setClock, wait } from "@test/phone/app";
+import { tapNotification } from "@test/phone/notifications";
 import { phone } from "@test/phone/phone";
 import { storeRecord, storeText, stored } from "@test/phone/storage";
 
@@ -12,7 +13,8 @@ const noticeAt = (clock, id = clock) => ({
     fireAt: new Date(`2026-11-10T${clock}+09:00`).toISOString(),
     title: "Title",
     body: `Due at ${clock}`,
-    locationKey: "seoul"
+    locationKey: "seoul",
+    date: "2026-11-11"
 });
 const [ten, noon] = [noticeAt("10:00"), noticeAt("12:00")];
 
@@ -30,7 +32,26 @@ test.each([
 test("the phone shows a notice that fires while the app is open", async () => {
     PhoneNotifier.listen({ onTap: () => {} });
     const behaviour = await phone.notificationHandler.handleNotification();
-    expect(behaviour).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
+    expect(behaviour).toMatchObject({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true
+    });
+});
+
+test("the phone's notice has a sound", async () => {
+    await PhoneNotifier.schedule(ten);
+    expect(phone.scheduled.get(ten.id).content.sound).toBe(true);
+});
+
+test("a tap gives the notice's date, whether or not it launched the app", async () => {
+    await PhoneNotifier.schedule(ten);
+    const { data } = phone.scheduled.get(ten.id).content;
+    const onTap = jest.fn();
+    tapNotification(data);
+    PhoneNotifier.listen({ onTap });
+    tapNotification(data);
+    expect(onTap.mock.calls).toEqual(Array(2).fill([{ date: "2026-11-11" }]));
 });
 
 describe("the local Notifier", () => {

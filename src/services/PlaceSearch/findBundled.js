@@ -5,7 +5,7 @@ import matchCities from "./matchCities";
 
 const MAX_QUERY_LENGTH = 100;
 const MAX_RESULTS = 8;
-const NAME_ORDER = ["en", "ko", "ja", "zh-Hans", "es", "fr"];
+export const NAME_ORDER = ["en", "ko", "ja", "zh-Hans", "es", "fr"];
 const ENGLISH = 0;
 
 const regionOf = ({ names, region }, column) => {

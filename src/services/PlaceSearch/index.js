@@ -2,6 +2,7 @@ import env from "@/env";
 
 import findBundled from "./findBundled";
 import findLocally from "./local";
+import nearestCity from "./nearestCity";
 import findWithProvider from "./real";
 
 /**
@@ -11,4 +12,4 @@ import findWithProvider from "./real";
 const find = (query, options) =>
     env.placesUrl ? findWithProvider(query, options) : findLocally(query, options);
 
-export default { find, findBundled };
+export default { find, findBundled, nearestCity };

@@ -12,6 +12,8 @@ const slice = createSlice({
         position: null,
         positionStatus: "idle",
         phoneZone: null,
+        zoneAtLaunch: null,
+        isMonthFirst: false,
         uses24Hours: true
     },
     reducers: {
@@ -22,7 +24,8 @@ const slice = createSlice({
     extraReducers: (builder) =>
         builder.addCase(loaded, (device, { payload }) => ({
             ...device,
-            ...payload.clock
+            ...payload.clock,
+            zoneAtLaunch: payload.clock.phoneZone
         }))
 });
 

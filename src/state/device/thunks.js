@@ -1,45 +1,49 @@
 import Notifier from "@/services/Notifier";
-import { automatic } from "@/state/automatic";
 import { CURRENT } from "@/state/places/slice";
-import { settingsChanged } from "@/state/settings/slice";
 import { weatherDropped } from "@/state/weather/slice";
 import { readIsOnline } from "@/utils/connection";
-import { locationPermission, readPosition } from "@/utils/position";
+import { logError } from "@/utils/log";
+import {
+    askLocationPermission,
+    readLocationPermission,
+    readPosition
+} from "@/utils/position";
 
 import readClock from "./readClock";
 import { deviceChanged } from "./slice";
 
-const readLocationPermission = (options) => async (dispatch, getState) => {
-    const status = await locationPermission(options);
+const setLocationPermission = (status) => (dispatch) => {
     dispatch(deviceChanged({ locationPermission: status }));
+    if (status !== "granted") dispatch(deviceChanged({ positionStatus: "idle" }));
     if (status === "denied") {
         dispatch(deviceChanged({ position: null }));
         dispatch(weatherDropped(CURRENT));
-        const { places, settings } = getState();
-        if (settings.activeLocationId === CURRENT && places.length) {
-            dispatch(automatic(settingsChanged({ activeLocationId: places[0].id })));
-        }
     }
     return status;
 };
 
-export const checkLocationPermission = () => readLocationPermission();
-export const askForLocation = () => readLocationPermission({ ask: true });
+export const checkLocationPermission = () => async (dispatch, getState) => {
+    const { status, mayHaveExpired } = await readLocationPermission();
+    // It has not, if the user refused it a moment ago.
+    const hasExpired =
+        mayHaveExpired && getState().device.locationPermission !== "denied";
+    return dispatch(setLocationPermission(hasExpired ? "undetermined" : status));
+};
+
+export const askForLocation = () => async (dispatch) =>
+    dispatch(setLocationPermission((await askLocationPermission()).status));
 
 /** Reads a position, if that is allowed, and gives it or null. */
 export const locate = () => async (dispatch, getState) => {
     const isAllowed = () => getState().device.locationPermission === "granted";
     if (!isAllowed()) return null;
     dispatch(deviceChanged({ positionStatus: "locating" }));
-    const reading = await readPosition();
-    const position = isAllowed() ? reading : null;
-    dispatch(
-        deviceChanged(
-            position
-                ? { position, positionStatus: "found" }
-                : { positionStatus: "failed" }
-        )
-    );
+    const position = await readPosition();
+    if (!isAllowed()) return null;
+    if (position) dispatch(deviceChanged({ position, positionStatus: "found" }));
+    // A reading that began later may have found one already.
+    else if (getState().device.positionStatus === "locating")
+        dispatch(deviceChanged({ positionStatus: "failed" }));
     return position;
 };
 
@@ -55,12 +59,12 @@ const checkNotificationPermission = () => async (dispatch, getState) => {
 };
 
 /** Reads all that can change while the app is away. It never shows a dialog. */
-export const checkDevice = () => (dispatch) =>
-    Promise.allSettled(
-        [
-            checkClock,
-            checkConnection,
-            checkLocationPermission,
-            checkNotificationPermission
-        ].map((check) => dispatch(check()))
+export const checkDevice = () => (dispatch) => {
+    dispatch(checkClock());
+    return Promise.all(
+        [checkConnection, checkLocationPermission, checkNotificationPermission].map(
+            (check) =>
+                dispatch(check()).catch((error) => logError("checking the phone", error))
+        )
     );
+};

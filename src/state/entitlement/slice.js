@@ -1,13 +1,12 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { loaded } from "@/state/loaded";
+import { followStorage } from "@/state/loaded";
 
 const slice = createSlice({
     name: "entitlement",
     initialState: null,
     reducers: { entitlementChanged: (_, { payload }) => payload },
-    extraReducers: (builder) =>
-        builder.addCase(loaded, (_, { payload }) => payload.entitlement)
+    extraReducers: followStorage("entitlement")
 });
 
 export const { entitlementChanged } = slice.actions;

@@ -83,11 +83,11 @@ test("chosen after a saved place, it draws its cache without waiting for a posit
     givenCurrentLocation(FRESH, { places: [busan], activeLocationId: "busan" });
     phone.position = null;
     await launchStore();
-    expect(await dispatch(chooseCurrentLocation())).toBeNull();
+    expect(await dispatch(chooseCurrentLocation())).toBe("chosen");
     expect([select(selectActiveKey), shownTemperature()]).toEqual(["current", 15]);
 });
 
-test("a permission taken away leaves the first saved place, and deletes the snapshot", async () => {
+test("a permission taken away deletes the snapshot, and leaves the first saved place until it is given back", async () => {
     givenCurrentLocation(FRESH, { places: [busan, seoul] });
     await launchStore();
     await setPermission("denied");
@@ -95,8 +95,9 @@ test("a permission taken away leaves the first saved place, and deletes the snap
     expect(stored("snapshot/current")).toBeUndefined();
     expect(phone.requests).toEqual([spotOf(busan)]);
 
+    await launchStore();
     await setPermission("granted");
-    expect(select(selectActiveKey)).toBe("busan");
+    expect([select(selectActiveKey), shownTemperature()]).toEqual(["current", 15]);
 });
 
 test("with no saved place it leaves nothing, until the permission is given back", async () => {

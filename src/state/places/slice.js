@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { loaded } from "@/state/loaded";
+import { followStorage } from "@/state/loaded";
 
 /** The key of the phone's own position, beside the saved places' ids. */
 export const CURRENT = "current";
@@ -15,8 +15,7 @@ const slice = createSlice({
         placeDeleted: (places, { payload: id }) =>
             places.filter((place) => place.id !== id)
     },
-    extraReducers: (builder) =>
-        builder.addCase(loaded, (_, { payload }) => payload.places)
+    extraReducers: followStorage("places")
 });
 
 export const { placeAdded, placeRenamed, placeDeleted } = slice.actions;

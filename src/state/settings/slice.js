@@ -1,8 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { FREE_NOTIFY_TIME } from "@/state/entitlement/premium";
-import { entitlementChanged } from "@/state/entitlement/slice";
-import { loaded } from "@/state/loaded";
+import { followStorage } from "@/state/loaded";
 
 const slice = createSlice({
     name: "settings",
@@ -12,12 +10,7 @@ const slice = createSlice({
             Object.assign(settings, payload);
         }
     },
-    extraReducers: (builder) =>
-        builder
-            .addCase(loaded, (_, { payload }) => payload.settings)
-            .addCase(entitlementChanged, (settings, { payload }) => {
-                if (!payload.isPremium) settings.notifyTime = FREE_NOTIFY_TIME;
-            })
+    extraReducers: followStorage("settings")
 });
 
 export const { settingsChanged } = slice.actions;

@@ -1,18 +1,24 @@
 import { is } from "valibot";
 
-import { readRecord, recordNames, removeRecord } from "@/utils/records";
+import { readRecord, recordNames, removeRecord, writeRecord } from "@/utils/records";
 
 import { snapshotSchema } from "./schemas";
 
 const PREFIX = "snapshot/";
 
-export const snapshotRecord = (key) => PREFIX + key;
+const snapshotRecord = (key) => PREFIX + key;
 
 export const readSnapshot = async (key) => {
     const { status, data } = await readRecord(snapshotRecord(key));
-    // Frozen here, it is spared the store's walk through every hour.
+    // The store would otherwise freeze it hour by hour, which is slow.
     return status === "ok" && is(snapshotSchema, data) ? Object.freeze(data) : null;
 };
+
+/** A null snapshot deletes the stored one. */
+export const writeSnapshot = (key, snapshot) =>
+    snapshot
+        ? writeRecord(snapshotRecord(key), snapshot)
+        : removeRecord(snapshotRecord(key));
 
 export const keepOnlySnapshots = async (keys) => {
     const kept = keys.map(snapshotRecord);

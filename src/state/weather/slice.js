@@ -1,7 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { loaded } from "@/state/loaded";
-import { placeDeleted } from "@/state/places/slice";
+import { loaded, recordRead } from "@/state/loaded";
+import { CURRENT, placeDeleted } from "@/state/places/slice";
 
 const requestOf = (weather, key) => (weather.requests[key] ??= {});
 
@@ -25,7 +25,7 @@ const slice = createSlice({
         refreshWanted: (weather, { payload: key }) => {
             requestOf(weather, key).isWanted = true;
         },
-        /** The sample data was changed, and no provider is there to be spared. */
+        /** Other sample data was chosen. It needs no request, so the minute does not count. */
         refreshForced: (weather, { payload: key }) => {
             weather.requests = { [key]: { isForced: true } };
         },
@@ -49,6 +49,12 @@ const slice = createSlice({
                 requests: {}
             }))
             .addCase(placeDeleted, drop)
+            .addCase(recordRead, (weather, { payload: { name, value } }) => {
+                if (name !== "places") return;
+                const kept = [CURRENT, ...value.map(({ id }) => id)];
+                for (const key of Object.keys(weather.snapshots))
+                    if (!kept.includes(key)) drop(weather, { payload: key });
+            })
 });
 
 export const {

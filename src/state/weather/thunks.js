@@ -1,58 +1,19 @@
-import { nanoid } from "@reduxjs/toolkit";
-
-import WeatherSource from "@/services/WeatherSource";
 import { checkConnection, checkLocationPermission, locate } from "@/state/device/thunks";
 import { CURRENT } from "@/state/places/slice";
-import { selectActiveKey, selectIsCacheRead, selectRequest } from "@/state/selectors";
+import {
+    selectActiveKey,
+    selectFollowedKeys,
+    selectIsCacheRead,
+    selectRequest
+} from "@/state/selectors";
 import { settingsChanged } from "@/state/settings/slice";
 import { readSnapshot } from "@/state/storage/snapshots";
 import { toastShown } from "@/state/toast";
 import { SECOND } from "@/utils/time";
 
+import fetchWeather from "./fetchWeather";
 import { allowedAt, refreshDueAt, selectTarget } from "./refreshTimes";
-import {
-    refreshForced,
-    refreshWanted,
-    requestFailed,
-    requestStarted,
-    snapshotFetched,
-    snapshotRead
-} from "./slice";
-
-const fetchWeather =
-    ({ isQuiet }) =>
-    async (dispatch, getState) => {
-        const state = getState();
-        const key = selectActiveKey(state);
-        const fail = ({ kind = "unreadable", status = null }) => {
-            dispatch(requestFailed({ key, failure: { kind, status } }));
-            if (isQuiet || selectActiveKey(getState()) !== key) return;
-            dispatch(
-                toastShown({
-                    key: `failure.${kind}`,
-                    values: { status },
-                    isAboutFetching: true
-                })
-            );
-        };
-        if (!state.device.isOnline) return fail({ kind: "offline" });
-
-        const id = nanoid();
-        const { lat, lon, timezone } = selectTarget(state);
-        dispatch(requestStarted({ key, id, at: Date.now() }));
-        // Deleting a place deletes its request, and with it any claim to a late reply.
-        const isAwaited = () => getState().weather.requests[key]?.pendingId === id;
-        try {
-            const snapshot = await WeatherSource.fetch(lat, lon, timezone, {
-                week: state.settings.sampleWeek,
-                outcome: state.settings.sampleWeather,
-                phoneZone: state.device.phoneZone
-            });
-            if (isAwaited()) dispatch(snapshotFetched({ key, snapshot }));
-        } catch (error) {
-            if (isAwaited()) fail(error);
-        }
-    };
+import { refreshForced, refreshWanted, snapshotRead } from "./slice";
 
 /** Gives a place's snapshot, from storage the first time. */
 export const readCache = (key) => async (dispatch, getState) => {
@@ -62,45 +23,53 @@ export const readCache = (key) => async (dispatch, getState) => {
     return cache();
 };
 
-/** Reads the active place's cache, and has it refreshed as soon as it is expired. */
-export const attendToPlace = () => async (dispatch, getState) => {
-    while (!selectIsCacheRead(getState()))
-        await dispatch(readCache(selectActiveKey(getState())));
-    const key = selectActiveKey(getState());
-    if (key) dispatch(refreshWanted(key));
+const selectUnreadKey = (state) =>
+    selectFollowedKeys(state).find((key) => !selectIsCacheRead(state, key));
+
+/** One at a time, since a current location with no cache can give way to a saved place. */
+export const readFollowedCaches = () => async (dispatch, getState) => {
+    while (selectUnreadKey(getState()))
+        await dispatch(readCache(selectUnreadKey(getState())));
+};
+
+/** Reads the followed places' caches, and has each refreshed as soon as it is expired. */
+export const attendToPlaces = () => async (dispatch, getState) => {
+    await dispatch(readFollowedCaches());
+    selectFollowedKeys(getState()).forEach((key) => dispatch(refreshWanted(key)));
 };
 
 export const refreshIfDue =
     ({ isUnseen = false } = {}) =>
     async (dispatch, getState) => {
-        const now = Date.now();
-        if (refreshDueAt(getState(), now) > now) return;
-        const { failure, isWanted } = selectRequest(getState());
-        const isRepeat = Boolean(failure) && !isWanted;
-        await dispatch(fetchWeather({ isQuiet: isUnseen || isRepeat }));
+        const [state, now] = [getState(), Date.now()];
+        const refresh = (key) => {
+            const { failure, isWanted } = selectRequest(state, key);
+            const isRepeat = Boolean(failure) && !isWanted;
+            return dispatch(fetchWeather(key, { isQuiet: isUnseen || isRepeat }));
+        };
+        const isDue = (key) => refreshDueAt(state, key, now) <= now;
+        await Promise.all(selectFollowedKeys(state).filter(isDue).map(refresh));
     };
 
-export const secondsUntilAllowed = (state, now) =>
-    state.device.isOnline
-        ? Math.max(0, Math.ceil((allowedAt(state, now) - now) / SECOND))
-        : 0;
+export const secondsUntilAllowed = (state, now) => {
+    const wait = allowedAt(state, selectActiveKey(state), now) - now;
+    return state.device.isOnline ? Math.max(0, Math.ceil(wait / SECOND)) : 0;
+};
 
 /** Pull to refresh and Retry: the cache's age does not count, the minute does. */
 export const refreshNow = () => async (dispatch, getState) => {
+    const key = selectActiveKey(getState());
     const { attemptedAt } = selectRequest(getState());
-    await dispatch(checkConnection());
-    if (selectActiveKey(getState()) === CURRENT) {
-        await dispatch(checkLocationPermission());
-        await dispatch(locate());
-    }
+    await Promise.all([dispatch(checkConnection()), dispatch(checkLocationPermission())]);
+    if (key === CURRENT) await dispatch(locate());
     // Reconnecting or moving may have set off a refresh already.
     const request = selectRequest(getState());
     if (request.pendingId || request.attemptedAt !== attemptedAt) return;
-    if (!selectTarget(getState())) return;
+    if (selectActiveKey(getState()) !== key || !selectTarget(getState(), key)) return;
 
     const seconds = secondsUntilAllowed(getState(), Date.now());
     if (seconds) dispatch(toastShown({ key: "weather.wait", values: { seconds } }));
-    else await dispatch(fetchWeather({ isQuiet: false }));
+    else await dispatch(fetchWeather(key, { isQuiet: false }));
 };
 
 export const changeSampleWeather = (change) => (dispatch, getState) => {

@@ -1,0 +1,4 @@
+export const onOtherTabWrite = (listener) => {
+    addEventListener("storage", listener);
+    return () => removeEventListener("storage", listener);
+};
