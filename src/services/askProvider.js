@@ -20,9 +20,9 @@ export default async function askProvider(url, params) {
         return data;
     } catch (error) {
         if (deadline.signal.aborted) throw new ServiceError("slow");
-        if (!error.isAxiosError) throw error;
         const status = error.response?.status;
         if (status >= 300) throw ServiceError.fromStatus(status);
+        if (!error.isAxiosError) throw error;
         ServiceError.throwUnreachable(error);
     } finally {
         clearTimeout(timer);

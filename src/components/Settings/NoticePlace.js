@@ -2,8 +2,9 @@ import { useSelector } from "react-redux";
 
 import Choice from "@/components/Common/Choice";
 import Label from "@/components/Common/Label";
+import { areaOfSaved } from "@/components/Locations/tellApart";
 import useSetting from "@/hooks/useSetting";
-import { useT } from "@/hooks/useWording";
+import { useWording } from "@/hooks/useWording";
 import { CURRENT } from "@/state/places/slice";
 import { selectFixedKey } from "@/state/selectors";
 
@@ -12,22 +13,18 @@ const selectHasCurrent = ({ device, weather }) =>
 
 /** The place that notices, widgets and the watch are for. */
 const NoticePlace = () => {
-    const t = useT();
+    const { t, series } = useWording();
     const places = useSelector((state) => state.places);
     const hasCurrent = useSelector(selectHasCurrent);
     const fixedKey = useSelector(selectFixedKey);
     const [, setFixedKey] = useSetting("noticePlaceId");
 
-    const hasNamesake = (place) =>
-        places.some((other) => other !== place && other.name === place.name);
     const choices = [
         { value: null, title: t("noticePlace.active") },
         ...(hasCurrent ? [{ value: CURRENT, title: t("places.current") }] : []),
         ...places.map((place) => ({
             value: place.id,
-            title: [place.name, hasNamesake(place) && place.area]
-                .filter(Boolean)
-                .join(" · ")
+            title: series([place.name, ...areaOfSaved(place, places)])
         }))
     ];
     if (choices.length === 1) return null;
