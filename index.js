@@ -1,5 +1,6 @@
 import "expo-router/entry";
 
+import { loadFonts } from "@/hooks/useAppFonts";
 import setUpBackgroundTask from "@/runtime/backgroundTask";
 import { whenLoaded } from "@/runtime/store";
 import registerWidgets from "@/runtime/widgets/registerWidgets";
@@ -7,5 +8,6 @@ import registerWidgets from "@/runtime/widgets/registerWidgets";
 setUpBackgroundTask();
 registerWidgets();
 
-// Storage is read while the router starts.
+// Fonts and storage are read while the router starts.
+loadFonts();
 whenLoaded();

@@ -1,6 +1,8 @@
 import "expo-router/entry";
 
+import { loadFonts } from "@/hooks/useAppFonts";
 import { whenLoaded } from "@/runtime/store";
 
-// Storage is read while the router starts.
+// Fonts and storage are read while the router starts.
+loadFonts();
 whenLoaded();

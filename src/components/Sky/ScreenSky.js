@@ -7,6 +7,7 @@ import { skyName } from "./skies";
 
 const nameFor = (screen, date, outlook) => {
     if (screen === "forecast") return "dusk";
+    if (screen === "onboarding") return "clear";
     if (!outlook) return "plain";
     if (screen === "today") return skyName(skyOfHour(outlook.present));
     if (screen === "tomorrow")

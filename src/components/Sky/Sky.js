@@ -1,15 +1,19 @@
 import { memo, useState } from "react";
 
+import FadingSky from "./FadingSky";
 import SkyLayer from "./SkyLayer";
 
-/** The full-bleed picture. A new sky fades in over the last. */
+/** The full-bleed picture. When it changes, the last one fades away over the new. */
 const Sky = ({ name }) => {
-    const [shown, setShown] = useState({ name, previous: null });
-    if (shown.name !== name) setShown({ name, previous: shown.name });
+    const [shown, setShown] = useState({ name, last: null });
+    if (shown.name !== name) setShown({ name, last: shown.name });
 
-    return [shown.previous, shown.name]
-        .filter(Boolean)
-        .map((each, index) => <SkyLayer key={each} name={each} fadesIn={index === 1} />);
+    return (
+        <>
+            <SkyLayer name={name} />
+            {shown.last && <FadingSky key={shown.last} name={shown.last} />}
+        </>
+    );
 };
 
 export default memo(Sky);

@@ -1,22 +1,17 @@
-const NO_GLOW = { color: "#ffffff", opacity: 0 };
-
 /**
- * Three colours from top to foot, and a glow in the upper corner. Each is dark enough
+ * Three colours from top to foot, and perhaps a glow. Each is dark enough
  * for muted text to keep 4.5:1, in the glow too.
  */
 export const SKIES = {
     clear: {
-        stops: ["#0e4390", "#1d5aa6", "#4d424c"],
-        glow: { color: "#ffd682", opacity: 0.23 }
+        stops: ["#12489a", "#1c56a0", "#3f4a70"],
+        glow: { color: "#ffd682", opacity: 0.22 }
     },
     cloudy: {
         stops: ["#35506f", "#446080", "#2c3548"],
         glow: { color: "#dce6f2", opacity: 0.14 }
     },
-    rain: {
-        stops: ["#33455c", "#3a5066", "#1b2636"],
-        glow: { color: "#becddc", opacity: 0.2 }
-    },
+    rain: { stops: ["#33455c", "#3a5065", "#243242"] },
     thunder: {
         stops: ["#292c48", "#3d3f60", "#1a1c30"],
         glow: { color: "#d9c8ff", opacity: 0.2 }
@@ -33,12 +28,9 @@ export const SKIES = {
         stops: ["#1a2336", "#29354b", "#161c2b"],
         glow: { color: "#becddc", opacity: 0.1 }
     },
-    dusk: { stops: ["#1e2a5e", "#453974", "#472d44"], glow: NO_GLOW },
-    plain: { stops: ["#1a3563", "#223c69", "#1b2745"], glow: NO_GLOW }
+    dusk: { stops: ["#1e2a5e", "#42366f", "#55365a"] },
+    plain: { stops: ["#1a3563", "#223c69", "#1b2745"] }
 };
-
-export const GLOW = { x: "86%", y: "12%", radius: 200 };
-export const FADE_MS = 900;
 
 const BY_DAY = {
     clear: "clear",

@@ -31,10 +31,10 @@ const weakest = (texts, grounds) =>
     Math.min(...texts.flatMap((text) => grounds.map((ground) => contrast(text, ground))));
 
 describe.each(Object.entries(SKIES))("the %s sky", (_, { stops, glow }) => {
-    const [top, middle] = stops.map(channels);
+    const grounds = stops.map(channels);
     // The glow is at its brightest about a third of the way to the middle colour.
-    const glowing = over(over(top, stops[1], 1 / 3), glow.color, glow.opacity);
-    const grounds = [top, middle, channels(stops[2]), glowing];
+    if (glow)
+        grounds.push(over(over(grounds[0], stops[1], 1 / 3), glow.color, glow.opacity));
 
     test("keeps 4.5:1 for the text that stands on it", () => {
         expect(weakest([colors.text, colors.muted], grounds)).toBeGreaterThanOrEqual(4.5);
@@ -51,7 +51,7 @@ describe.each(Object.entries(SKIES))("the %s sky", (_, { stops, glow }) => {
 
 test("errors, the tab bar and the UV badges keep 4.5:1", () => {
     const pairs = [
-        [[colors.danger], SKIES.plain.stops],
+        [[colors.danger], [...SKIES.plain.stops, ...SKIES.clear.stops]],
         [[colors.idle, colors.muted, colors.sun], [colors.night]],
         [[colors.ink], Object.values(uvColors)]
     ];
