@@ -27,6 +27,6 @@ test("a screen reader hears a row whole", async ({ app, provider }) => {
     await app.open("/forecast");
     await expect(app.get("day-row").nth(2)).toHaveAccessibleName(
         "Saturday 14 Nov Rain, 70% chance of rain or snow Low 14 degrees, High 16 degrees " +
-            "Jacket, long-sleeve shirt, jeans, umbrella"
+            "Jacket, long sleeves, jeans, umbrella"
     );
 });

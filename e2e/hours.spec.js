@@ -98,7 +98,7 @@ test.describe("on a day with periods of 10°, 24° and 15°", () => {
     const PERIODS = {
         morning: [COAT, "Coat, knit, jeans"],
         afternoon: [SHORT_SLEEVES, "Short sleeves, light trousers"],
-        evening: [[...JACKET, "umbrella"], "Jacket, long-sleeve shirt, jeans, umbrella"]
+        evening: [[...JACKET, "umbrella"], "Jacket, long sleeves, jeans, umbrella"]
     };
 
     test.beforeEach(async ({ app, provider }) => {

@@ -1,9 +1,10 @@
 import fc from "fast-check";
 
-import { dayOf } from "@/advice/dayOverview";
-import { PERIODS, forecastDates } from "@/advice/days";
-import { allDayOutfit, hourOutfit, nowOutfit, periodOutfit } from "@/advice/outfits";
+import { PERIODS, forecastDates } from "@/advice/calendar";
+import { dayOf } from "@/advice/day";
+import { firstOutfit, hourOutfit, nowOutfit, periodOutfit } from "@/advice/outfits";
 import { outlookAt } from "@/advice/outlook";
+import { wearerOf } from "@/advice/wearer";
 import hourPoint from "@/services/WeatherSource/hourPoint";
 import { HOUR, MINUTE, addDays, instantAt } from "@/utils/time";
 
@@ -33,12 +34,12 @@ const FIGURES = {
     uv: orUnknown(tenths(0, 12)),
     precipProb: orUnknown(oneOf(0, 10, 39, 40, 70, 100)),
     windKph: orUnknown(oneOf(10, 30, 31, 40, 41, 70)),
-    code: orUnknown(oneOf(0, 2, 3, 45, 61, 63, 66, 71, 95, 42))
+    code: orUnknown(oneOf(0, 2, 3, 45, 53, 61, 65, 66, 71, 95, 99, 42))
 };
 const readings = fc.oneof(
     { weight: 5, arbitrary: fc.record(FIGURES, { requiredKeys: [] }) },
     { weight: 3, arbitrary: fc.record(FIGURES) },
-    { weight: 2, arbitrary: fc.record({ feelsLikeC: tenths(-20, 40) }) },
+    { weight: 2, arbitrary: fc.record({ feelsLikeC: tenths(-35, 44) }) },
     { weight: 1, arbitrary: fc.constant(null) }
 );
 const span = fc
@@ -62,6 +63,10 @@ const weatherOf = (climate, days) => (hour, index) => {
     return own && { tempC, feelsLikeC: tempC, ...own };
 };
 
+const anyHours = fc
+    .tuple(whole(0, 23), whole(1, 23))
+    .map(([leaveHour, length]) => ({ leaveHour, homeHour: (leaveHour + length) % 24 }));
+
 const recipe = fc.record({
     whereAndWhen,
     daysBefore: whole(0, 2),
@@ -70,6 +75,7 @@ const recipe = fc.record({
     climate: fc.oneof(tenths(-25, 40), tenths(8, 24)),
     days: fc.array(day, { minLength: 7, maxLength: 7 }),
     reading: fc.option(fc.record(FIGURES), { freq: 2 }),
+    ownHours: fc.oneof(fc.constant({}), anyHours),
     settings: fc.record({
         coldSensitivity: whole(-2, 2),
         unit: oneOf("C", "F"),
@@ -93,7 +99,7 @@ const weekFrom = ({ whereAndWhen: [zone, date], ...made }) => {
         current: hourPoint(current.time, { ...current, ...made.reading })
     };
     const now = fetched + made.hoursLater * HOUR;
-    const settings = { ...SETTINGS, ...made.settings };
+    const settings = { ...SETTINGS, ...made.settings, ...made.ownHours };
     return { snapshot, now, settings, outlook: outlookAt(snapshot, now) };
 };
 
@@ -108,26 +114,18 @@ export const forEveryWeek = (check, options) =>
         options
     );
 
-const daysOf = ({ outlook, settings }) =>
-    forecastDates(outlook.today).map((date) => dayOf(outlook, date, settings));
+export const daysOf = ({ outlook, settings }) =>
+    forecastDates(outlook.today).map((date) => dayOf(outlook, date, wearerOf(settings)));
 
-/** Each day with the outfit of its first tab; today has both Now and All day. */
-export const firstTabsOf = (week) => {
-    const days = daysOf(week);
-    return [
-        { day: days[0], outfit: nowOutfit(days[0]) },
-        ...days.map((each) => ({ day: each, outfit: allDayOutfit(each) }))
-    ].filter(({ outfit }) => outfit);
-};
+export const firstOutfitsOf = (week) => daysOf(week).map(firstOutfit).filter(Boolean);
 
 /** Every tab of the week, and every hour of today and tomorrow. */
 export const outfitsOf = (week) => {
     const days = daysOf(week);
     return [
-        ...firstTabsOf(week).map(({ outfit }) => outfit),
+        nowOutfit(days[0]),
+        ...days.map(firstOutfit),
         ...days.flatMap((each) => PERIODS.map(({ name }) => periodOutfit(each, name))),
-        ...[...days[0].hours, ...days[1].hours].map((hour) =>
-            hourOutfit(week.outlook, hour, week.settings)
-        )
+        ...[...days[0].hours, ...days[1].hours].map((hour) => hourOutfit(days[0], hour))
     ].filter(Boolean);
 };

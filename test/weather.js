@@ -1,5 +1,6 @@
-import { dayOf } from "@/advice/dayOverview";
+import { dayOf } from "@/advice/day";
 import { outlookAt } from "@/advice/outlook";
+import { wearerOf } from "@/advice/wearer";
 import createWording from "@/i18n/wording";
 import hourPoint from "@/services/WeatherSource/hourPoint";
 import makeSnapshot from "@/services/WeatherSource/makeSnapshot";
@@ -57,7 +58,11 @@ export const snapshotOf = (now, weather = () => ({}), place = SEOUL) => {
 /** The day `offset` days from today, as advice sees it at `now`. */
 export const dayAt = (now, weather, { offset = 0, place, ...settings } = {}) => {
     const outlook = outlookAt(snapshotOf(now, weather, place), Date.parse(now));
-    return dayOf(outlook, addDays(outlook.today, offset), { ...SETTINGS, ...settings });
+    return dayOf(
+        outlook,
+        addDays(outlook.today, offset),
+        wearerOf({ ...SETTINGS, ...settings })
+    );
 };
 
 /** A language other than English needs `loadLanguage` first. */
@@ -81,12 +86,21 @@ export const sceneOf = (
         unit: settings.unit,
         phoneZone
     });
-    return { snapshot, settings, entitlement, phoneZone, words, locationKey: "seoul" };
+    return {
+        snapshot,
+        settings,
+        entitlement,
+        phoneZone,
+        words,
+        wearer: wearerOf(settings),
+        locationKey: "seoul",
+        placeName: "Seoul"
+    };
 };
 
 export const RAIN = { precipProb: 80, code: 61 };
-export const SNOW = { precipProb: 80, code: 71 };
-export const ICE = { precipProb: 80, code: 66 };
+export const SNOW = { precipProb: 80, code: 71, tempC: -1 };
+export const ICE = { precipProb: 80, code: 66, tempC: -1 };
 export const THUNDER = { precipProb: 80, code: 95 };
 
 /**
@@ -103,6 +117,14 @@ export const during =
     };
 
 export const feels = (first, last, feelsLikeC) => [first, last, { feelsLikeC }];
+
+/** A cool morning, a warm afternoon and a mild evening. */
+export const DAY_A =
+    "12 11 11 10 10 10 10 11 13 15 17 19 22 24 25 25 24 22 20 18 16 15 14 13"
+        .split(" ")
+        .map((figure, hour) => feels(hour, hour, Number(figure)));
+
+export const NIGHT_SHIFT = { leaveHour: 19, homeHour: 8 };
 
 export const periodsFeel = (morning, afternoon, evening) => [
     feels(0, 11, morning),

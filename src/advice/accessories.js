@@ -1,59 +1,96 @@
-import { peak, round } from "@/utils/numbers";
+import { peak } from "@/utils/numbers";
+import { HOUR } from "@/utils/time";
 
-import {
-    isGale,
-    needsBoots,
-    needsShade,
-    needsSunscreen,
-    needsUmbrella
-} from "./conditions";
-import { hasTyphoons } from "./seasons";
+import { isGale, needsShade, needsSunscreen } from "./conditions";
+import { isHeavyRain, needsBoots, needsUmbrella } from "./precipitation";
 import { itemsFor } from "./wardrobe";
 
-const because = (reason, ids) => ids.map((id) => ({ id, reason }));
+const SNOW_LIES_FOR = 12 * HOUR;
+const THAWS_ABOVE_C = 2;
 
-const forWettest = (hours, ids) => {
-    if (!hours.length) return [];
-    const { precipProb, precipType, time } = peak(hours, (hour) => hour.precipProb ?? 0);
-    return because({ kind: "wet", chance: precipProb, precipType, time }, ids);
-};
+const because = (kind, hour, ids) =>
+    ids.filter(Boolean).map((id) => ({ id, reason: { kind, hour } }));
 
-const forSun = (hours, { hasWarmHat, rulesOutCanopy }) => {
-    const sunny = hours.filter(needsSunscreen);
-    if (!sunny.length) return [];
-    const harsh = sunny.filter(needsShade);
-    const { uv, time } = peak(sunny, (hour) => hour.uv);
-    return because({ kind: "uv", index: round(uv), time }, [
-        "sunscreen",
-        ...(harsh.length && !hasWarmHat ? ["hat"] : []),
-        ...(harsh.length && !rulesOutCanopy(harsh) ? ["parasol"] : [])
+const forWettest = (hours, ids) =>
+    hours.length
+        ? because(
+              "wet",
+              peak(hours, (hour) => hour.precipProb ?? 0),
+              ids
+          )
+        : [];
+
+const forRain = (hours, hasBoots) => {
+    const rainy = hours.filter(needsUmbrella);
+    return forWettest(rainy, [
+        rainy.some(isGale) ? "raincoat" : "umbrella",
+        !hasBoots && rainy.some(isHeavyRain) && "waterproofShoes"
     ]);
 };
 
-/**
- * What the worst of `hours` calls for, each item with its reason, and apart from those
- * the items that only the season adds.
- */
-export const accessoriesFor = (hours, dressedForC, seasons, isAhead) => {
-    const rulesOutCanopy = (span) => hasTyphoons(seasons) && span.some(isGale);
-    const rainy = hours.filter(needsUmbrella);
-    // The tip is about the rain still to come: a gale that is over has no say.
-    const toCover = rainy.some(isAhead) ? rainy.filter(isAhead) : rainy;
-    const forCold = itemsFor("accessory", round(dressedForC));
+const forGround = (first, outlook) => {
+    const before = outlook.hoursBetween(first.at - SNOW_LIES_FOR, first.at);
+    const lastFall = before.findLastIndex(needsBoots);
+    const hasThawed = [...before.slice(lastFall), first].some(
+        ({ tempC }) => tempC > THAWS_ABOVE_C
+    );
+    return lastFall < 0 || hasThawed
+        ? []
+        : because("underfoot", before[lastFall], ["boots"]);
+};
 
-    const accessories = [
-        ...forWettest(rainy, [rulesOutCanopy(toCover) ? "raincoat" : "umbrella"]),
+const forSun = (hours, hasWarmHat) => {
+    const sunny = hours.filter(needsSunscreen);
+    if (!sunny.length) return [];
+    const harsh = sunny.filter(needsShade);
+    return because(
+        "uv",
+        peak(sunny, (hour) => hour.uv),
+        [
+            "sunscreen",
+            harsh.length && !hasWarmHat && "hat",
+            !harsh.every(isGale) && "parasol"
+        ]
+    );
+};
+
+/** What the worst of `hours` calls for, as `{ id, reason }`. An item can come up twice. */
+export const accessoriesFor = (hours, effTempC, outlook) => {
+    const extras = itemsFor("accessory", effTempC);
+    const starts = hours.filter((hour, index) => !index || hour === outlook.present);
+    const forWinter = [
         ...forWettest(hours.filter(needsBoots), ["boots", "gloves"]),
-        ...because({ kind: "cold", dressedForC }, forCold),
-        ...forSun(hours, { hasWarmHat: forCold.includes("warmHat"), rulesOutCanopy })
-    ].filter(({ id }, index, all) => all.findIndex((other) => other.id === id) === index);
-
-    const seasonItems = seasons
-        .flatMap(({ items }) => items)
-        .filter((id) => !carries({ accessories }, id))
-        .filter((id) => id !== "umbrella" || !rulesOutCanopy(hours));
-
-    return { accessories, seasonItems };
+        ...starts.flatMap((hour) => forGround(hour, outlook)),
+        ...because("cold", null, extras)
+    ];
+    return [
+        ...forRain(
+            hours,
+            forWinter.some(({ id }) => id === "boots")
+        ),
+        ...forWinter,
+        ...forSun(hours, extras.includes("warmHat"))
+    ];
 };
 
 export const carries = (outfit, id) => outfit.accessories.some((each) => each.id === id);
+
+/** The ids that an outfit holds for any of these kinds of reason. */
+export const carriedFor = (outfit, ...kinds) =>
+    outfit.accessories
+        .filter(({ reason }) => kinds.includes(reason.kind))
+        .map(({ id }) => id);
+
+/** "umbrella" or "raincoat"; undefined on a day with no rain. */
+export const rainCoverOf = (outfit) =>
+    ["umbrella", "raincoat"].find((id) => carries(outfit, id));
+
+/** An outfit's accessories as one `{ reason, ids }` for each reason. */
+export const byReason = ({ accessories }) => {
+    const rows = new Map();
+    for (const { id, reason } of accessories) {
+        const key = `${reason.kind} ${reason.hour?.at}`;
+        rows.set(key, { reason, ids: [...(rows.get(key)?.ids ?? []), id] });
+    }
+    return [...rows.values()];
+};

@@ -2,29 +2,14 @@ import { round } from "@/utils/numbers";
 
 // What an hour's figures mean. A null (unknown) figure passes none of these tests.
 
-export const WET_CHANCE = 40;
-const THUNDER_CODES = [95, 96, 99];
-
-export const isWet = ({ precipProb, precipType }) =>
-    precipProb === null ? precipType !== "none" : precipProb >= WET_CHANCE;
-
-export const isWetWith =
-    (...types) =>
-    (hour) =>
-        isWet(hour) && types.includes(hour.precipType);
-
-export const isThundery = (hour) => isWet(hour) && THUNDER_CODES.includes(hour.code);
 export const isWindy = ({ windKph }) => windKph > 30;
 export const isGale = ({ windKph }) => windKph > 40;
-export const isDangerouslyHot = ({ feelsLikeC }) => feelsLikeC >= 35;
-export const isDangerouslyCold = ({ feelsLikeC }) => feelsLikeC <= -15;
-export const needsUmbrella = isWetWith("rain", "mix");
-export const needsBoots = isWetWith("snow", "mix");
+export const isVeryHot = ({ feelsLikeC }) => round(feelsLikeC) >= 35;
+export const isDangerouslyHot = ({ feelsLikeC }) => round(feelsLikeC) >= 39;
+export const isVeryCold = ({ feelsLikeC }) => round(feelsLikeC) <= -15;
+export const isDangerouslyCold = ({ feelsLikeC }) => round(feelsLikeC) <= -28;
 export const needsSunscreen = ({ uv }) => round(uv) >= 3;
 export const needsShade = ({ uv }) => round(uv) >= 6;
-
-export const worstPrecipitation = (hours) =>
-    ["mix", "snow", "rain"].find((type) => hours.some(isWetWith(type))) ?? "none";
 
 const UV_BANDS = [
     [11, "extreme"],

@@ -1,44 +1,25 @@
-import { highest, lowest, mean, peak, round } from "@/utils/numbers";
+import { highest, peak, round } from "@/utils/numbers";
 import { addDays, hourOf } from "@/utils/time";
 
+import { EVENING, column, meansOf, partOf, rangeOf } from "./calendar";
 import { rateUv } from "./conditions";
-import { EVENING, column, isWaking, periodsOf, summarizeDay } from "./days";
-import { seasonsOn } from "./seasons";
+import { outingOn } from "./day";
 import { skyOfDay, skyOfHour } from "./sky";
 
 const NOTABLE_SWING = 8;
 const NOTABLE_CHANGE = 2;
 
-/** One local day of an outlook, for one person. */
-export const dayOf = (outlook, date, settings) => {
-    const hours = outlook.hoursOn(date);
-    return {
-        outlook,
-        date,
-        hours,
-        hoursLeft: outlook.hoursLeftOn(date),
-        periods: periodsOf(hours),
-        seasons: seasonsOn(date, settings),
-        coldSensitivity: settings.coldSensitivity
-    };
-};
+export const isOver = (period, { isToday, outlook }) =>
+    isToday && hourOf(outlook.present.time) > period.to;
 
-export const isEveningAt = (localTime) => hourOf(localTime) >= EVENING.from;
-
-export const isOver = (period, { date, outlook }) =>
-    date === outlook.today && hourOf(outlook.present.time) > period.to;
-
-export const swingOf = ({ date, outlook, periods }) => {
-    if (!periods.length) return null;
-    if (date === outlook.today && isEveningAt(outlook.present.time)) return null;
+/** The coldest and the warmest period in order of time, if they are far apart. */
+export const swingOf = ({ isToday, outlook, periods }) => {
+    if (!periods.length || (isToday && partOf(outlook.present) === EVENING)) return null;
     const warmest = peak(periods, (period) => period.feelsLikeC);
     const coldest = peak(periods, (period) => -period.feelsLikeC);
-    const degrees = round(warmest.feelsLikeC) - round(coldest.feelsLikeC);
-    if (degrees < NOTABLE_SWING) return null;
-
-    const isRising = coldest.from < warmest.from;
-    const [earlier, later] = isRising ? [coldest, warmest] : [warmest, coldest];
-    return { degrees, isRising, earlier: earlier.name, later: later.name };
+    if (round(warmest.feelsLikeC) - round(coldest.feelsLikeC) < NOTABLE_SWING)
+        return null;
+    return coldest.from < warmest.from ? [coldest, warmest] : [warmest, coldest];
 };
 
 const changeBetween = (before, after) => {
@@ -49,35 +30,28 @@ const changeBetween = (before, after) => {
     return { trend: after > before ? "warmer" : "colder", degrees };
 };
 
-export const headerOfNow = ({ present, today, hoursOn }) => {
-    const yesterday = hoursOn(addDays(today, -1)).find(
+export const headerOfNow = ({ outlook: { present, hoursOn }, date, hours }) => {
+    const yesterday = hoursOn(addDays(date, -1)).find(
         ({ time }) => hourOf(time) === hourOf(present.time)
     );
     return {
-        tempC: present.tempC,
-        feelsLikeC: present.feelsLikeC,
+        present,
+        airRange: rangeOf(hours, "tempC"),
         sky: skyOfHour(present),
         uv: rateUv(present.uv),
         change: changeBetween(yesterday?.feelsLikeC ?? null, present.feelsLikeC)
     };
 };
 
-export const headerOfDay = (outlook, date) => {
-    const wakingFeels = (day) =>
-        column(outlook.hoursOn(day).filter(isWaking), "feelsLikeC");
-    const hours = outlook.hoursOn(date);
-    const { minC, maxC, uvMax } = summarizeDay(date, hours);
-    const feels = wakingFeels(date);
+export const headerOfDay = (day) => {
+    const { outlook, date, wearer, hours, outing } = day;
     const isTomorrow = date === addDays(outlook.today, 1);
+    const before = isTomorrow ? outingOn(outlook, outlook.today, wearer) : [];
     return {
-        tempC: maxC,
-        minC,
-        feelsFromC: lowest(feels),
-        feelsToC: highest(feels),
-        sky: skyOfDay(outlook, date),
-        uv: rateUv(uvMax),
-        change: isTomorrow
-            ? changeBetween(mean(wakingFeels(outlook.today)), mean(feels))
-            : null
+        airRange: rangeOf(hours, "tempC"),
+        feelsRange: rangeOf(outing, "feelsLikeC"),
+        sky: skyOfDay(day),
+        uv: rateUv(highest(column(hours, "uv"))),
+        change: changeBetween(meansOf(before).feelsLikeC, meansOf(outing).feelsLikeC)
     };
 };

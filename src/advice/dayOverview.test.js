@@ -1,12 +1,12 @@
-import { swingText, tipText } from "@/i18n/adviceWords";
 import { headerLines } from "@/i18n/headerWords";
+import { swingText } from "@/i18n/tipWords";
 
+import { tipLine } from "@test/advice";
 import {
     dayAt,
     during,
     feels,
     inSeoul,
-    outlookOf,
     periodsFeel,
     placeIn,
     wordingOf
@@ -16,7 +16,6 @@ import { headerOfDay, headerOfNow, isOver, swingOf } from "./dayOverview";
 import { nowOutfit } from "./outfits";
 
 const words = wordingOf();
-const TOMORROW = "2026-11-10";
 
 describe("the swing tip", () => {
     const swingAt = (clock, means, { unit = "C", offset } = {}) => {
@@ -37,9 +36,10 @@ describe("the swing tip", () => {
         expect(swingAt("07:00", means)).toBe(line);
     });
 
-    test("converts to °F without the 32", () => {
-        expect(swingAt("07:00", [10, 18, 12], { unit: "F" })).toContain(
-            "feels 14° warmer"
+    test("in °F is the difference of the two figures as they are shown", () => {
+        // 10.4 °C and 17.5 °C show as 51° and 64°.
+        expect(swingAt("07:00", [10.4, 17.5, 12], { unit: "F" })).toContain(
+            "feels 13° warmer"
         );
     });
 
@@ -56,8 +56,7 @@ describe("the swing tip", () => {
 });
 
 describe("Today's header", () => {
-    const linesAt = (...scene) =>
-        headerLines(words, headerOfNow(outlookOf(...scene)), true);
+    const linesAt = (...scene) => headerLines(words, headerOfNow(dayAt(...scene)));
 
     test.each([
         [2.4, "UV 2 Low"],
@@ -70,7 +69,7 @@ describe("Today's header", () => {
         [10.5, "UV 11 Extreme"],
         [null, "UV –"]
     ])("UV %p reads %j", (uv, badge) => {
-        const header = headerOfNow(outlookOf(inSeoul("12:00"), () => ({ uv })));
+        const header = headerOfNow(dayAt(inSeoul("12:00"), () => ({ uv })));
         expect(words.uvBadge(header.uv)).toBe(badge);
     });
 
@@ -95,35 +94,47 @@ describe("Today's header", () => {
         const weather = (_, day) => ({ feelsLikeC: day < 0 ? -18 : -10 });
         expect(linesAt(inSeoul("09:00"), weather)).toMatchObject({
             feels: "Feels like -10°",
-            spokenFeels: "Feels like -10 degrees",
+            range: "High -10°, low -10°",
+            spoken: { feels: "Feels like -10 degrees" },
             comparison: "8° warmer than yesterday"
         });
-        const { tip } = nowOutfit(dayAt(inSeoul("09:00"), weather));
-        expect(tipText(words, tip)).not.toMatch(/hot|mild|light jacket/i);
+        expect(tipLine(nowOutfit(dayAt(inSeoul("09:00"), weather)))).not.toMatch(
+            /hot|mild|light jacket/i
+        );
     });
 });
 
 describe("a later day's header", () => {
-    test("has the high, the waking hours' feels-like and the highest UV", () => {
-        const weather = during([3, 3, { tempC: 4, feelsLikeC: 1 }], feels(6, 6, 8), [
+    const headerOn = (offset, weather) =>
+        headerOfDay(dayAt(inSeoul("20:00"), weather, { offset }));
+
+    test("has the labelled high, the outing's feels-like and the highest UV", () => {
+        const weather = during([3, 3, { tempC: 4, feelsLikeC: 1 }], feels(7, 7, 8), [
             14,
             14,
             { tempC: 24, feelsLikeC: 22, uv: 6.2 }
         ]);
-        const header = headerOfDay(outlookOf(inSeoul("20:00"), weather), TOMORROW);
-        expect(header).toMatchObject({ tempC: 24, uv: { index: 6, band: "high" } });
-        expect(headerLines(words, header, false).feels).toBe("Low 4°, feels 8–22°");
+        const header = headerOn(1, weather);
+        expect(header.uv).toEqual({ index: 6, band: "high" });
+        expect(headerLines(words, header)).toMatchObject({
+            caption: "High",
+            temperature: "24°",
+            feels: "Feels 8° to 22°",
+            range: "Low 4°"
+        });
     });
 
-    test("compares tomorrow's waking mean with today's, and no later day's", () => {
-        const colder = during(feels(0, 5, 40), feels(6, 14, 8), feels(15, 23, 12));
-        const outlook = outlookOf(inSeoul("20:00"), (hour, day) =>
-            day > 0 ? colder(hour) : {}
-        );
-        const comparisonOn = (date) =>
-            headerLines(words, headerOfDay(outlook, date), false).comparison;
-        expect(comparisonOn(TOMORROW)).toBe("5° colder than today");
-        expect(comparisonOn("2026-11-11")).toBeNull();
+    test("compares tomorrow's outing with today's, and no later day's", () => {
+        const colder = during(feels(0, 6, 40), feels(7, 23, 10));
+        const comparisonOn = (offset) =>
+            headerLines(
+                words,
+                headerOn(offset, (hour, day) => (day > 0 ? colder(hour) : {}))
+            ).comparison;
+        expect([comparisonOn(1), comparisonOn(2)]).toEqual([
+            "5° colder than today",
+            null
+        ]);
     });
 });
 

@@ -1,24 +1,24 @@
-import { basisText, reasonText } from "@/i18n/adviceWords";
+import { basisText } from "@/i18n/outfitWords";
 
+import { dayWith, outfitAt, tomorrowWith } from "@test/advice";
 import {
+    DAY_A,
+    NIGHT_SHIFT,
     RAIN,
-    SETTINGS,
     accessoryIds,
     clothesOf,
     dayAt,
     during,
     feels,
     inSeoul,
-    outlookOf,
     periodsFeel,
     wordingOf
 } from "@test/weather";
 
-import { allDayOutfit, hourOutfit, nowOutfit, periodOutfit } from "./outfits";
+import { firstOutfit, hourOutfit, periodOutfit } from "./outfits";
 
-const tomorrowWith = (spans, settings) =>
-    dayAt(inSeoul("20:00"), during(...spans), { offset: 1, ...settings });
 const basisOf = (outfit) => basisText(wordingOf(), outfit);
+const tomorrowsOutfit = (...scene) => firstOutfit(tomorrowWith(...scene));
 
 /** The hour after 07:00 makes up for it, so that the morning's mean stands. */
 const dayOfMeans = ([morning, afternoon, evening], leaving) => [
@@ -26,6 +26,31 @@ const dayOfMeans = ([morning, afternoon, evening], leaving) => [
     feels(7, 7, leaving),
     feels(8, 8, 2 * morning - leaving)
 ];
+
+describe("the first outfit of a day of 11° to 25°", () => {
+    test("is a coat over long sleeves the night before", () => {
+        expect(clothesOf(tomorrowsOutfit(DAY_A))).toEqual([
+            "coat",
+            "longSleeve",
+            "jeans"
+        ]);
+    });
+
+    test.each([
+        ["07:10", {}, "day", ["coat", "longSleeve", "jeans"]],
+        ["09:10", {}, "day", ["jacket", "shortSleeve", "jeans"]],
+        ["12:10", {}, "now", [null, "longSleeve", "lightTrousers"]],
+        [
+            "07:10",
+            { leaveHour: 10, homeHour: 16 },
+            "day",
+            ["cardigan", "shortSleeve", "lightTrousers"]
+        ]
+    ])("at %s, with hours %j, is the %s outfit %j", (clock, hours, kind, clothes) => {
+        const outfit = outfitAt(clock, DAY_A, hours);
+        expect([outfit.kind, clothesOf(outfit)]).toEqual([kind, clothes]);
+    });
+});
 
 describe("All day", () => {
     test.each([
@@ -36,29 +61,40 @@ describe("All day", () => {
         [[24, 32, 28], 23, [null, "sleeveless", "shorts"]],
         [[18, 19, 8], 18, ["heavyCoat", "longSleeve", "jeans"]],
         [[9, 11, 10], 9, ["coat", "knit", "jeans"]]
-    ])("periods %j and %d° at 07:00 give %j", (means, leaving, clothes) => {
-        const day = tomorrowWith(dayOfMeans(means, leaving));
-        expect(clothesOf(allDayOutfit(day))).toEqual(clothes);
+    ])("parts of %j and %d° at 07:00 give %j", (means, leaving, clothes) => {
+        expect(clothesOf(tomorrowsOutfit(dayOfMeans(means, leaving)))).toEqual(clothes);
     });
 
-    test("takes its cold extras from the lowest of the four", () => {
-        const outfit = allDayOutfit(tomorrowWith(dayOfMeans([8, 14, 9], 4)));
-        expect(accessoryIds(outfit)).toEqual(["gloves", "scarf"]);
+    test("takes its cold extras from the first hour out, if that is the lowest", () => {
+        expect(accessoryIds(tomorrowsOutfit(dayOfMeans([8, 14, 9], 4)))).toEqual([
+            "gloves",
+            "scarf"
+        ]);
     });
 
-    test("does not dress for the night", () => {
-        const outfit = allDayOutfit(tomorrowWith([feels(0, 5, -10)]));
-        expect(clothesOf(outfit)).toEqual(["jacket", "longSleeve", "jeans"]);
+    test.each([
+        [{}, "jacket"],
+        [NIGHT_SHIFT, "paddedCoat"]
+    ])("with hours %j, a night of -10° gives a %s", (hours, outer) => {
+        expect(tomorrowsOutfit([feels(0, 5, -10)], hours).outer).toBe(outer);
     });
 
-    test("makes do with the periods that have hours", () => {
+    test("after midnight is still for the shift that began yesterday", () => {
+        const outfit = outfitAt("01:00", [feels(0, 5, 6), feels(22, 23, -8)], {
+            leaveHour: 22,
+            homeHour: 6
+        });
+        expect([outfit.kind, outfit.outer]).toEqual(["day", "heavyCoat"]);
+    });
+
+    test("makes do with the parts that have hours", () => {
         const day = tomorrowWith([...periodsFeel(0, 18, 10), [0, 11, null]]);
-        expect(clothesOf(allDayOutfit(day))).toEqual(["coat", "longSleeve", "jeans"]);
+        expect(clothesOf(firstOutfit(day))).toEqual(["coat", "longSleeve", "jeans"]);
         expect(periodOutfit(day, "morning")).toBeNull();
     });
 
-    test("is null for a day with night hours only", () => {
-        expect(allDayOutfit(tomorrowWith([[6, 23, null]]))).toBeNull();
+    test("is null with no forecast for the hours out", () => {
+        expect(firstOutfit(dayWith("03:00", [[7, 23, null]]))).toBeNull();
     });
 });
 
@@ -95,58 +131,41 @@ describe("a period", () => {
 
 test("an hour is dressed for itself, in the season of its own day", () => {
     const weather = during(feels(3, 3, 8), [4, 4, RAIN]);
-    const outlook = outlookOf(inSeoul("20:00", "2026-02-28"), weather);
-    const hour = outlook.hoursOn("2026-03-01")[3];
-    const outfit = hourOutfit(outlook, hour, { ...SETTINGS, alertsPollen: true });
+    const day = dayAt(inSeoul("20:00", "2026-02-28"), weather, { alertsPollen: true });
+    const outfit = hourOutfit(day, day.outlook.hoursOn("2026-03-01")[3]);
     expect(outfit).toMatchObject({
         outer: "heavyCoat",
         accessories: [],
-        seasonItems: ["mask", "glasses"]
+        banners: [{ ids: ["mask", "glasses"] }]
     });
-    expect(basisOf(outfit)).toBe("03:00: feels like 8°");
+    expect(basisOf(outfit)).toBe("Dressed for 8°");
 });
 
 describe("the line that explains the clothes", () => {
     test.each([
-        [{ feelsLikeC: 14 }, {}, ""],
-        [
-            { feelsLikeC: 14 },
-            { coldSensitivity: 2 },
-            "Dressed for 10°: you feel the cold"
-        ],
-        [{ feelsLikeC: 14 }, { coldSensitivity: -2 }, "Dressed for 18°: you run warm"],
-        [{ feelsLikeC: 12, windKph: 35 }, {}, "Dressed for 11°: it is windy"],
-        [{ feelsLikeC: 14, windKph: 35 }, {}, ""]
-    ])("on Now, for %j and %j, is %j", (readings, settings, line) => {
-        const day = dayAt(inSeoul("09:00"), () => readings, settings);
-        expect(basisOf(nowOutfit(day))).toBe(line);
+        [{ feelsLikeC: 14 }, 0, null],
+        [{ feelsLikeC: 14 }, 2, "Dressed for 10°: you feel the cold"],
+        [{ feelsLikeC: 14 }, -2, "Dressed for 18°: you run warm"],
+        [{ feelsLikeC: 12, windKph: 35 }, 0, "Dressed for 11°: it is windy"],
+        [{ feelsLikeC: 14, windKph: 35 }, 0, null]
+    ])("on Now, for %j at sensitivity %d, is %j", (readings, coldSensitivity, line) => {
+        expect(basisOf(outfitAt("13:00", [[0, 23, readings]], { coldSensitivity }))).toBe(
+            line
+        );
     });
 
     test.each([
-        [[13, 18, 14], 8, 0, "For 8° at 07:00"],
-        [[13, 18, 9], 13, 0, "For 9° in the evening"],
-        [[13, 18, 14], 8, 1, "For 8° at 07:00 · Dressed for 6°: you feel the cold"]
-    ])("on All day names the coldest of %j and %d°", (means, leaving, level, line) => {
-        const day = tomorrowWith(dayOfMeans(means, leaving), { coldSensitivity: level });
-        expect(basisOf(allDayOutfit(day))).toBe(line);
-    });
-
-    test.each([
-        [[24, 32, 28], "For 32° in the afternoon"],
-        [[24, 27, 25], "For 23° at 07:00"]
-    ])("on a day of %j, with no outer layer, explains the top", (means, line) => {
-        expect(basisOf(allDayOutfit(tomorrowWith(dayOfMeans(means, 23))))).toBe(line);
-    });
-
-    test("on a period gives its feels-like", () => {
-        const day = tomorrowWith(periodsFeel(10, 24, 15));
-        expect(basisOf(periodOutfit(day, "afternoon"))).toBe("Feels like 24°");
-    });
-});
-
-test("in °F, a cold extra's reason and the basis name the same temperature", () => {
-    const words = wordingOf({ unit: "F" });
-    const outfit = allDayOutfit(tomorrowWith([feels(0, 23, -4.6)]));
-    expect(basisText(words, outfit)).toBe("For 24° at 07:00");
-    expect(reasonText(words, outfit.accessories[0].reason)).toBe("For 24°");
+        [[13, 18, 14], 8, 0, "Dressed for 8° at 07:00"],
+        [[13, 18, 9], 13, 0, "Dressed for 9° in the evening"],
+        [[13, 18, 14], 8, 1, "Dressed for 6° at 07:00: you feel the cold"],
+        [[24, 32, 28], 23, 0, "Dressed for 32° in the afternoon"],
+        [[24, 27, 25], 23, 0, "Dressed for 23° at 07:00"]
+    ])(
+        "on All day, for %j and %d° at sensitivity %d, is %j",
+        (means, leaving, coldSensitivity, line) => {
+            expect(
+                basisOf(tomorrowsOutfit(dayOfMeans(means, leaving), { coldSensitivity }))
+            ).toBe(line);
+        }
+    );
 });

@@ -1,9 +1,8 @@
 import { HOUR, dateOf, toLocalTime } from "@/utils/time";
 
-import { isWet } from "./conditions";
-import { groupByDate } from "./days";
+import { groupByDate } from "./calendar";
+import { isWet } from "./precipitation";
 
-export const READING_LIFE = HOUR;
 export const STALE_AFTER = 6 * HOUR;
 
 // Parsing every stamp is the costly part, and it holds for the snapshot's whole life.
@@ -34,7 +33,7 @@ const standIn = (current, forecast) => {
 };
 
 /**
- * Which hour holds `now`, and whether the snapshot's own reading still speaks for it.
+ * Which hour holds `now`, and whether the snapshot's own reading was taken in it.
  * Null when the snapshot does not cover `now`.
  */
 export const locatePresent = (snapshot, now) => {
@@ -43,8 +42,8 @@ export const locatePresent = (snapshot, now) => {
     if (!latest || now >= hours.at(-1).at + HOUR) return null;
 
     const age = ageOf(snapshot, now);
-    const hasReading = age >= 0 && age < READING_LIFE;
     const at = now - ((now - latest.at) % HOUR);
+    const hasReading = age >= 0 && age <= now - at;
     return hasReading || at === latest.at ? { at, hasReading } : null;
 };
 
@@ -53,24 +52,31 @@ export const locatePresent = (snapshot, now) => {
  * weather now, and takes the present hour's place in `hoursOn(date)`.
  */
 export const outlookFrom = (snapshot, { at, hasReading }) => {
-    const { days } = calendarOf(snapshot);
+    const { days, hours } = calendarOf(snapshot);
     const time = toLocalTime(at, snapshot.timezone);
     const today = dateOf(time);
     const forecastToday = days.get(today) ?? [];
     const forecast = forecastToday.find((hour) => hour.at === at) ?? { time, at };
     const present = hasReading ? standIn(snapshot.current, forecast) : forecast;
 
-    const todayHours = [
-        ...forecastToday.filter((hour) => hour.at < at),
+    const [todayHours, allHours] = [forecastToday, hours].map((own) => [
+        ...own.filter((hour) => hour.at < at),
         present,
-        ...forecastToday.filter((hour) => hour.at > at)
-    ];
+        ...own.filter((hour) => hour.at > at)
+    ]);
     const hoursOn = (date) => (date === today ? todayHours : (days.get(date) ?? []));
     return {
         timezone: snapshot.timezone,
+        spot:
+            snapshot.source === "sample"
+                ? null
+                : { lat: snapshot.lat, lon: snapshot.lon },
         today,
         present,
         hoursOn,
+        /** From the instant `from` up to, and not including, `until`. */
+        hoursBetween: (from, until) =>
+            allHours.filter((hour) => from <= hour.at && hour.at < until),
         hoursLeftOn: (date) => hoursOn(date).filter((hour) => hour.at >= at)
     };
 };

@@ -12,14 +12,16 @@ import {
     snapshotOf
 } from "@test/weather";
 
-import { dayOf, isEveningAt } from "./dayOverview";
+import { dayOf } from "./day";
 import { nowOutfit, periodOutfit } from "./outfits";
 import { isStale, outlookAt } from "./outlook";
+import { openingDay, wearerOf } from "./wearer";
 import { weekRows } from "./week";
 
+const WEARER = wearerOf(SETTINGS);
 const at = (...time) => Date.parse(inSeoul(...time));
-const todayOf = (outlook) => dayOf(outlook, outlook.today, SETTINGS);
-const datesOf = (outlook) => weekRows(outlook, SETTINGS).map(({ date }) => date);
+const todayOf = (outlook) => dayOf(outlook, outlook.today, WEARER);
+const datesOf = (outlook) => weekRows(outlook, WEARER).map(({ date }) => date);
 
 /** Fetched at 09:20, with a reading that differs from the hour's forecast. */
 const withReading = (reading, weather) => {
@@ -30,16 +32,19 @@ const withReading = (reading, weather) => {
 describe("Now", () => {
     test.each([
         ["09:20", 9],
-        ["10:19", 9],
-        ["10:20", 15],
+        ["09:59", 9],
+        ["10:00", 15],
         ["09:19", 15]
-    ])("at %s feels like %d°: the reading lives for an hour", (clock, feelsLikeC) => {
-        const { present } = outlookAt(withReading({ feelsLikeC: 9 }), at(clock));
-        expect(present).toMatchObject({
-            feelsLikeC,
-            time: inSeoul(`${clock.slice(0, 2)}:00`)
-        });
-    });
+    ])(
+        "at %s feels like %d°: the reading speaks for its own hour",
+        (clock, feelsLikeC) => {
+            const { present } = outlookAt(withReading({ feelsLikeC: 9 }), at(clock));
+            expect(present).toMatchObject({
+                feelsLikeC,
+                time: inSeoul(`${clock.slice(0, 2)}:00`)
+            });
+        }
+    );
 
     test("is filled in from the present hour", () => {
         const forecast = { uv: 7, windKph: 35, precipProb: 20, code: 2 };
@@ -62,10 +67,17 @@ describe("Now", () => {
         expect(accessoryIds(outfit)).toEqual(["umbrella"]);
     });
 
+    test("does not carry its rain into the next hour", () => {
+        const snapshot = snapshotOf(inSeoul("09:50"), during([0, 9, RAIN]));
+        expect(
+            accessoryIds(nowOutfit(todayOf(outlookAt(snapshot, at("10:15")))))
+        ).toEqual([]);
+    });
+
     test("covers a missing hour only while the reading lives", () => {
         const snapshot = withReading({ feelsLikeC: 9 }, during([9, 10, null]));
-        expect(outlookAt(snapshot, at("10:10")).present.feelsLikeC).toBe(9);
-        expect(outlookAt(snapshot, at("10:30"))).toBeNull();
+        expect(outlookAt(snapshot, at("09:50")).present.feelsLikeC).toBe(9);
+        expect(outlookAt(snapshot, at("10:00"))).toBeNull();
     });
 });
 
@@ -85,7 +97,7 @@ describe("a cached snapshot", () => {
         expect(datesOf(outlook)).toEqual(
             [13, 14, 15, 16, 17].map((day) => `2026-11-${day}`)
         );
-        expect(weekRows(outlook, SETTINGS)[4].outfit.outer).toBe("heavyCoat");
+        expect(weekRows(outlook, WEARER)[4].outfit.outer).toBe("heavyCoat");
     });
 
     test("counts only while it covers the present", () => {
@@ -103,14 +115,7 @@ describe("the place's clock", () => {
             placeIn("Pacific/Auckland")
         );
         expect(outlook.today).toBe("2026-06-12");
-        expect(isEveningAt(outlook.present.time)).toBe(false);
-    });
-
-    test("starts the evening at 18:00", () => {
-        expect(["17:59", "18:00"].map((clock) => isEveningAt(inSeoul(clock)))).toEqual([
-            false,
-            true
-        ]);
+        expect(openingDay(outlook.present.time, WEARER)).toBe("today");
     });
 
     test.each([

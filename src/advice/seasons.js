@@ -59,15 +59,13 @@ export const switchSeason = (season, isOn, wearer, spot) => ({
     ]
 });
 
-export const seasonsOn = (date, settings) =>
+export const seasonsOn = (date, wearer, spot) =>
     SEASONS.filter(
-        ({ toggle, from, to }) =>
-            settings[toggle] && monthOf(date) >= from && monthOf(date) <= to
+        (season) =>
+            season.from <= monthOf(date) &&
+            monthOf(date) <= season.to &&
+            isSwitchedOn(season, wearer, spot)
     );
 
-export const seasonStartingOn = (date, settings) =>
-    seasonsOn(date, settings).find(
-        ({ from }) => monthOf(date) === from && date.endsWith("-01")
-    );
-
-export const hasTyphoons = (seasons) => seasons.some(({ id }) => id === "typhoon");
+export const seasonStartingOn = ({ date, seasons }) =>
+    seasons.find(({ from }) => monthOf(date) === from && date.endsWith("-01"));

@@ -1,7 +1,7 @@
 import { commonest } from "@/utils/numbers";
 
-import { isThundery, worstPrecipitation } from "./conditions";
-import { isWaking } from "./days";
+import { isThundery, worstPrecipitation } from "./precipitation";
+import { firstSpan } from "./spans";
 
 const DRY_SKIES = {
     0: "clear",
@@ -27,15 +27,10 @@ export const skyOfHour = (hour) => ({
     isDay: hour.isDay
 });
 
-/**
- * Wet if a waking hour is, else the commonest sky of the day's daylight. Rain that is
- * over calls for no umbrella, so it draws no icon either.
- */
-export const skyOfDay = (outlook, date) => {
-    const hours = outlook.hoursOn(date);
-    const hoursOut = outlook.hoursLeftOn(date).filter(isWaking);
-    const daylight = hours.filter((hour) => hour.isDay);
-    const skies = (daylight.length ? daylight : hours).map(drySky);
+/** Wet if the first outfit is, so that they agree; else the commonest sky of daylight. */
+export const skyOfDay = (day) => {
+    const daylight = day.hours.filter((hour) => hour.isDay);
+    const skies = (daylight.length ? daylight : day.hours).map(drySky);
     const dry = commonest(skies.filter((sky) => sky !== "unknown")) ?? "unknown";
-    return { condition: wetSky(hoursOut) ?? dry, isDay: true };
+    return { condition: wetSky(firstSpan(day)) ?? dry, isDay: daylight.length > 0 };
 };

@@ -1,4 +1,5 @@
-import { ICE, RAIN, SNOW, THUNDER, during, inSeoul, outlookOf } from "@test/weather";
+import { tomorrowWith } from "@test/advice";
+import { ICE, RAIN, SNOW, THUNDER, inSeoul, outlookOf } from "@test/weather";
 
 import { skyOfDay, skyOfHour } from "./sky";
 
@@ -24,7 +25,7 @@ test.each([
 
 test.each([
     ["one wet hour", [[23, 23, RAIN]], "rain"],
-    ["rain before 06:00", [[0, 5, RAIN]], "clear"],
+    ["rain before the hours out", [[0, 6, RAIN]], "clear"],
     [
         "rain and a little snow",
         [
@@ -51,6 +52,12 @@ test.each([
         "fog"
     ]
 ])("a day with %s", (_, spans, condition) => {
-    const outlook = outlookOf(inSeoul("12:00"), during(...spans));
-    expect(skyOfDay(outlook, "2026-11-10").condition).toBe(condition);
+    expect(skyOfDay(tomorrowWith(spans))).toEqual({ condition, isDay: true });
+});
+
+test("a day with no daylight draws the night", () => {
+    expect(skyOfDay(tomorrowWith([[0, 23, { isDay: false }]]))).toEqual({
+        condition: "clear",
+        isDay: false
+    });
 });

@@ -1,22 +1,20 @@
-import { HOUR, addDays, dateOf } from "@/utils/time";
+import { HOUR, dateOf } from "@/utils/time";
 
-import { isWet, rateUv } from "./conditions";
+import { needsSunscreen, rateUv } from "./conditions";
+import { isWet } from "./precipitation";
+import { skyOfHour } from "./sky";
 
 /** Today's strip runs 24 hours from the present one, into tomorrow. */
-export const next24Hours = ({ today, present, hoursLeftOn }) =>
-    [...hoursLeftOn(today), ...hoursLeftOn(addDays(today, 1))].filter(
-        (hour) => hour.at < present.at + 24 * HOUR
-    );
+export const next24Hours = ({ present, hoursBetween }) =>
+    hoursBetween(present.at, present.at + 24 * HOUR);
 
-export const stripOf = (hours, steps, outlook) =>
+export const stripOf = (hours, { present }) =>
     hours.map((hour, index) => ({
         hour,
-        isNow: hour.at === outlook.present.at,
-        isOver: hour.at < outlook.present.at,
+        isNow: hour === present,
+        sky: skyOfHour(hour),
         isWet: isWet(hour),
         uv: rateUv(hour.uv).index,
-        startsDay: index > 0 && dateOf(hour.time) !== dateOf(hours[index - 1].time),
-        drawings: steps
-            .filter((step) => step.from === hour.time)
-            .map((step) => step.drawing)
+        isSunny: needsSunscreen(hour),
+        startsDay: index > 0 && dateOf(hour.time) !== dateOf(hours[index - 1].time)
     }));

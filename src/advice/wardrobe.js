@@ -35,6 +35,7 @@ const WARDROBE = [
     accessory("gloves", "🧤", -Infinity, 4),
     accessory("warmHat", "🧢", -Infinity, -5),
     accessory("thermals", "🧦", -Infinity, -5),
+    accessory("boots", "🥾", -Infinity, -10),
 
     // Worn only in another item's place.
     top("hoodie", "🧥", Infinity, -Infinity),
@@ -46,7 +47,6 @@ const WARDROBE = [
 
     unbanded("umbrella", "☂️"),
     unbanded("raincoat", "🧥"),
-    unbanded("boots", "🥾"),
     unbanded("sunscreen", "🧴"),
     unbanded("hat", "👒"),
     unbanded("parasol", "⛱️"),

@@ -19,7 +19,8 @@ test.each([
     [9, 11, ["coat", "knit", "jeans"], []],
     [5, 8, ["heavyCoat", "knit", "warmTrousers"], []],
     [-4, 4, ["paddedCoat", "knit", "warmTrousers"], COLD],
-    [-40, -5, ["paddedCoat", "knit", "warmTrousers"], BITTER]
+    [-9, -5, ["paddedCoat", "knit", "warmTrousers"], BITTER],
+    [-40, -10, ["paddedCoat", "knit", "warmTrousers"], ["boots", ...BITTER]]
 ])("%d° to %d° is dressed in %j, with %j", (lowest, highest, clothes, extras) => {
     for (const feelsLikeC of [lowest, highest]) {
         const outfit = dressedFor({ feelsLikeC });

@@ -1,54 +1,35 @@
 import { weekText } from "@/i18n/weekWords";
 
 import { forEveryWeek } from "@test/generatedWeather";
+import { isWet, rounded } from "@test/rules";
 import { accessoryIds, wordingOf } from "@test/weather";
 
-import { weekRows, weekSummary } from "./week";
+import { outlookAt } from "./outlook";
+import { wearerOf } from "./wearer";
+import { weekRows } from "./week";
+import { weekSummary } from "./weekSummary";
 
-const words = wordingOf();
 const DAY = 86_400_000;
-const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
+const WEEKDAYS = "sunday monday tuesday wednesday thursday friday saturday".split(" ");
 
-// From light to heavy.
-const PHRASES = Object.entries({
-    sleeveless: /sleeveless/i,
-    shortSleeve: /short.sleeve/i,
-    longSleeve: /long.sleeve/i,
-    cardigan: /cardigan/i,
-    jacket: /jacket/i,
-    coat: /(?<!(heavy|padded).)coat/i,
-    heavyCoat: /heavy.coat/i,
-    paddedCoat: /padded.coat/i
-});
-const weightsIn = (text) =>
-    PHRASES.flatMap(([, phrase], weight) => (phrase.test(text) ? [weight] : []));
-const weightOf = ({ outer, top }) => PHRASES.findIndex(([id]) => id === (outer ?? top));
+const rowsOf = ({ outlook, settings }) => weekRows(outlook, wearerOf(settings));
+const nameOf = ({ date }, index) =>
+    ["today", "tomorrow"][index] ?? WEEKDAYS[new Date(date).getUTCDay()];
 
-/** Each summary's sentences, beside the rows with a forecast as a reader sees them. */
-const forEverySummary = (check) =>
-    forEveryWeek(({ outlook, settings }) => {
-        const allRows = weekRows(outlook, settings);
-        const rows = allRows
-            .map(({ date, outfit, sky }, index) => ({
-                index,
-                name:
-                    ["today", "tomorrow"][index] ?? WEEKDAYS[new Date(date).getUTCDay()],
-                weight: outfit && weightOf(outfit),
-                isWet: ["rain", "snow", "mix", "thunder"].includes(sky.condition)
-            }))
-            .filter(({ weight }) => weight !== null);
-        const text = weekText(words, weekSummary(allRows), outlook.today);
-        const [clothes, wet = ""] = text.split(". ");
-        check({ rows, clothes, wet });
-    });
-const namedIn = (text, rows) => rows.filter(({ name }) => text.includes(name));
+const summaryOf = (week) => {
+    const summary = weekSummary(rowsOf(week));
+    return summary
+        ? weekText(wordingOf(), summary, week.outlook.today).toLowerCase()
+        : "";
+};
 
 test("there are five rows, a day apart, from the present hour's date", () => {
-    forEveryWeek(({ outlook, settings, snapshot }) => {
+    forEveryWeek((week) => {
+        const { outlook, snapshot } = week;
         const today = new Date(outlook.present.at).toLocaleDateString("sv", {
             timeZone: snapshot.timezone
         });
-        const days = weekRows(outlook, settings).map(
+        const days = rowsOf(week).map(
             ({ date }) => (Date.parse(date) - Date.parse(today)) / DAY
         );
         expect(days).toEqual([0, 1, 2, 3, 4]);
@@ -56,65 +37,61 @@ test("there are five rows, a day apart, from the present hour's date", () => {
 });
 
 test("a row's icon and its rain gear agree", () => {
-    const GEAR = {
-        rain: /^(umbrella|raincoat)$/,
-        thunder: /^(umbrella|raincoat)$/,
-        snow: /^boots(,umbrella|,raincoat)?$/,
-        mix: /^boots,(umbrella|raincoat)$/
-    };
-    forEveryWeek(({ outlook, settings }) => {
-        for (const { outfit, sky } of weekRows(outlook, settings)) {
-            const ids = outfit ? accessoryIds(outfit) : [];
-            const gear = ids.filter((id) => /umbrella|raincoat|boots/.test(id)).join();
-            expect(gear).toMatch(GEAR[sky.condition] ?? /^$/);
+    forEveryWeek((week) => {
+        for (const { outfit, sky } of rowsOf(week).filter((row) => row.outfit)) {
+            const gear = accessoryIds(outfit).join();
+            if (/snow|mix/.test(sky.condition)) expect(gear).toContain("boots");
+            if (sky.condition !== "snow")
+                expect(/umbrella|raincoat/.test(gear)).toBe(
+                    /rain|thunder|mix/.test(sky.condition)
+                );
         }
     });
 });
 
-test("the summary names exactly the rows with a wet icon", () => {
-    forEverySummary(({ rows, wet }) => {
-        const named = wet.includes("every day") ? rows : namedIn(wet, rows);
-        expect(named).toEqual(rows.filter(({ isWet }) => isWet));
-    });
-});
-
-test("the summary tells of a change exactly when one lasts two days", () => {
-    forEverySummary(({ rows, clothes }) => {
-        const sideOf = (row) => Math.sign(row.weight - rows[0].weight);
-        const lasts = rows.some((row) =>
-            rows.some(
-                (next) => next.index === row.index + 1 && sideOf(row) * sideOf(next) === 1
-            )
+test("a week is steady exactly when its outings are under 5° apart, and a named change is true", () => {
+    forEveryWeek((week) => {
+        const days = rowsOf(week).map(({ day, outfit }, index) => ({
+            name: nameOf(day, index),
+            feels:
+                outfit &&
+                rounded(
+                    day.outing.reduce((sum, hour) => sum + hour.feelsLikeC, 0) /
+                        day.outing.length
+                )
+        }));
+        const means = days.map(({ feels }) => feels).filter(Number.isFinite);
+        const text = summaryOf(week);
+        expect(text.includes("steady")).toBe(
+            means.length > 0 && Math.max(...means) - Math.min(...means) < 5
         );
-        expect(!/steady|No lasting change/i.test(clothes)).toBe(lasts);
+        for (const [, name, degrees, way] of text.matchAll(
+            /(\w+) is (\d+)° (warmer|colder)/g
+        )) {
+            const index = days.findIndex((day) => day.name === name);
+            expect(days[index].feels - days[index - 1].feels).toBe(
+                way === "warmer" ? +degrees : -degrees
+            );
+        }
     });
 });
 
-test("what the summary says to wear is what those rows show", () => {
-    forEverySummary(({ rows, clothes }) => {
-        if (clothes.startsWith("No lasting change")) return;
-        const [opening, rest = ""] = clothes.split(/, (.*)/);
-        const [weight] = weightsIn(opening);
-        const [day] = namedIn(opening, rows);
-        const showing = (some) => [...new Set(some.map((row) => row.weight))].sort();
-
-        if (opening.includes("mostly")) {
-            const matching = rows.filter((row) => row.weight === weight);
-            expect(matching.length).toBeGreaterThan(rows.length / 2);
-        } else if (!rest) {
-            expect(showing(rows)).toEqual([weight]);
-        } else {
-            const named = namedIn(rest, rows);
-            const from = named[0]?.index ?? day.index + 1;
-            const isOpenEnded = /^then | from /.test(rest);
-            const later = isOpenEnded ? rows.filter(({ index }) => index >= from) : named;
-            expect(showing(rows.filter(({ index }) => index <= day.index))).toEqual([
-                weight
-            ]);
-            const shown = showing(later);
-            const limit = { lighter: shown.slice(-1), heavier: shown.slice(0, 1) };
-            const side = rest.match(/ or (lighter|heavier)/)?.[1];
-            expect(weightsIn(rest)).toEqual(limit[side] ?? shown);
-        }
+test("a week is called dry only if no hour ahead in its five days is wet", () => {
+    let dryWeeks = 0;
+    forEveryWeek((week) => {
+        // Generated weeks are wet throughout, so all but one hour in 80 is dried out.
+        const hourly = week.snapshot.hourly.map((hour, index) =>
+            index % 80 === week.now % 79 ? hour : { ...hour, precipProb: 0 }
+        );
+        const outlook = outlookAt({ ...week.snapshot, hourly }, week.now);
+        const ahead = rowsOf({ ...week, outlook }).flatMap(({ date }) =>
+            outlook.hoursLeftOn(date)
+        );
+        const text = summaryOf({ ...week, outlook });
+        if (text.includes("no rain or snow")) dryWeeks += 1;
+        if (ahead.some(isWet))
+            expect(text).toMatch(/(?<!no )rain|(?<!or )snow|sleet|ice/);
+        if (ahead.some(isWet)) expect(text).not.toContain("no rain or snow");
     });
+    expect(dryWeeks).toBeGreaterThan(0);
 });

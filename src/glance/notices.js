@@ -1,8 +1,7 @@
-import { outlookAt } from "@/advice/outlook";
 import { FREE_NOTIFY_TIME, isPremiumAt } from "@/state/entitlement/premium";
 import { addDays, dateOf, instantAt, toLocalTime } from "@/utils/time";
 
-import noticeBody from "./noticeBody";
+import noticeText from "./noticeText";
 
 const MORNINGS = 5;
 
@@ -32,34 +31,22 @@ export const retimeNotices = (notices, scene, now, sentIds) =>
  * had theirs.
  */
 export default function planNotices(scene, now, sentIds = []) {
-    const { snapshot, settings, words, locationKey, phoneZone } = scene;
+    const { words, locationKey, phoneZone } = scene;
     const today = dateOf(toLocalTime(now, phoneZone));
     const first = isAhead(today, scene, now, sentIds) ? today : addDays(today, 1);
 
     const mornings = Array.from({ length: MORNINGS + 1 }, (_, index) => {
         const id = addDays(first, index);
         const at = morningOf(id, scene);
-        return {
-            id,
-            at,
-            outlook: index < MORNINGS && snapshot && outlookAt(snapshot, at)
-        };
+        return { id, at, text: index < MORNINGS && noticeText(scene, at) };
     });
     // A hole in the forecast costs its own morning, not the ones after it.
-    const lastCovered = mornings.findLastIndex(({ outlook }) => outlook);
+    const lastCovered = mornings.findLastIndex(({ text }) => text);
 
-    return mornings.slice(0, lastCovered + 2).map(({ id, at, outlook }) => {
-        const isSample = outlook && snapshot.source === "sample";
-        return {
-            id,
-            locationKey,
-            fireAt: new Date(at).toISOString(),
-            title: [words.t("notice.title"), isSample && words.t("source.sample")]
-                .filter(Boolean)
-                .join(" · "),
-            body: outlook
-                ? noticeBody(words, outlook, settings)
-                : words.t("notice.openApp")
-        };
-    });
+    return mornings.slice(0, lastCovered + 2).map(({ id, at, text }) => ({
+        id,
+        locationKey,
+        fireAt: new Date(at).toISOString(),
+        ...(text || { title: words.t("notice.title"), body: words.t("notice.openApp") })
+    }));
 }

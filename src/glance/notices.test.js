@@ -19,8 +19,9 @@ test("Monday night plans Tuesday's outfit for 07:00", () => {
         id: "2026-11-10",
         locationKey: "seoul",
         fireAt: "2026-11-09T22:00:00.000Z",
-        title: "Today's outfit",
-        body: "7° / feels 7° · Heavy coat, knit, warm trousers · Bring an umbrella"
+        date: "2026-11-10",
+        title: "Today · Seoul · 7°",
+        body: "7° / feels 7° · Heavy coat, knit, warm trousers · Bring an umbrella\nRain until midnight: take an umbrella."
     });
 });
 
@@ -41,7 +42,7 @@ test.each([
 test("sample weather says so in the title", () => {
     const snapshot = { ...snapshotOf(MONDAY_NIGHT), source: "sample" };
     const [{ title }] = planNotices(sceneOf(snapshot), Date.parse(MONDAY_NIGHT));
-    expect(title).toBe("Today's outfit · Sample weather");
+    expect(title).toBe("Today · Seoul · 15° · Sample weather");
 });
 
 describe("while the app stays shut", () => {

@@ -1,4 +1,4 @@
-import { READING_LIFE, STALE_AFTER, outlookAt } from "@/advice/outlook";
+import { STALE_AFTER, outlookAt } from "@/advice/outlook";
 import { HOUR } from "@/utils/time";
 
 import { messageEntry, outfitEntry } from "./timelineEntry";
@@ -10,7 +10,6 @@ const turningPoints = (start, end, { snapshot, entitlement }) => {
     const fetchedAt = Date.parse(snapshot.fetchedAt);
     const instants = [
         ...Array.from({ length: HOURS_AHEAD }, (_, index) => start + index * HOUR),
-        fetchedAt + READING_LIFE,
         fetchedAt + STALE_AFTER + 1,
         Date.parse(entitlement.expiresAt)
     ];

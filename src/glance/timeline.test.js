@@ -78,14 +78,14 @@ test("leaves out what only a season adds", () => {
     expect(entry.outfit.map(({ emoji }) => emoji)).toEqual(["🧥", "👔", "👖"]);
 });
 
-test("the reading gives way to the forecast after an hour", () => {
+test("the reading gives way to the forecast when its hour ends", () => {
     const snapshot = fetched();
     const entries = timelineOf({
         ...snapshot,
         current: { ...snapshot.current, tempC: 17 }
     });
-    expect(shownAt(entries, "10T10:19").temperature).toBe("17°");
-    expect(shownAt(entries, "10T10:20").temperature).toBe("15°");
+    expect(shownAt(entries, "10T09:59").temperature).toBe("17°");
+    expect(shownAt(entries, "10T10:00").temperature).toBe("15°");
 });
 
 test("marks entries once the snapshot is more than six hours old", () => {
@@ -112,9 +112,9 @@ test("has the periods and UV until the minute that Premium lapses", () => {
     });
     expect(shownAt(entries, "10T13:29")).toMatchObject({
         periods: [
-            { name: "Morning", temperature: "10°", emoji: "🧥" },
-            { name: "Afternoon", temperature: "18°", emoji: "🧶" },
-            { name: "Evening", temperature: "18°", emoji: "🧶" }
+            { name: "Morning", temperature: "feels 10°", emoji: "🧥" },
+            { name: "Afternoon", temperature: "feels 18°", emoji: "🧶" },
+            { name: "Evening", temperature: "feels 18°", emoji: "🧶" }
         ],
         uv: "UV 7 High",
         premiumLine: ""

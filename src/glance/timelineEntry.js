@@ -1,6 +1,6 @@
 import { rateUv } from "@/advice/conditions";
-import { dayOf } from "@/advice/dayOverview";
-import { nowOutfit, periodOutfit } from "@/advice/outfits";
+import { dayOf } from "@/advice/day";
+import { firstOutfit, periodOutfit } from "@/advice/outfits";
 import { isStale } from "@/advice/outlook";
 import { skyOfHour } from "@/advice/sky";
 import { ITEMS, itemsOf, mainItem } from "@/advice/wardrobe";
@@ -24,6 +24,7 @@ export const messageEntry = (at, { t }) => ({
     at,
     message: t("notice.openApp"),
     line: t("glance.openShort"),
+    place: "",
     temperature: "",
     sky: "",
     emoji: "",
@@ -39,11 +40,13 @@ export const messageEntry = (at, { t }) => ({
 });
 
 /** `mark` says that the weather is a sample or out of date; every surface draws it. */
-export const outfitEntry = (at, outlook, { snapshot, settings, entitlement, words }) => {
+export const outfitEntry = (at, outlook, scene) => {
+    const { snapshot, wearer, entitlement, words, placeName } = scene;
     const { t } = words;
     const { present } = outlook;
-    const day = dayOf(outlook, outlook.today, settings);
-    const outfit = nowOutfit(day);
+    const day = dayOf(outlook, outlook.today, wearer);
+    const outfit = firstOutfit(day);
+    if (!outfit) return messageEntry(at, words);
     const ids = itemsOf(outfit);
     const shown = (id) => ({ emoji: ITEMS[id].emoji, item: words.item(id) });
     const { condition, isDay } = skyOfHour(present);
@@ -63,13 +66,14 @@ export const outfitEntry = (at, outlook, { snapshot, settings, entitlement, word
         message: "",
         // One line is cut off early, so a mark takes the place of the item's name.
         line: `${main.emoji} ${temperature} ${mark || main.item}`,
+        place: placeName,
         temperature,
         sky: (!isDay && NIGHT_EMOJI[condition]) || SKY_EMOJI[condition],
         ...main,
         outfit: ids.map(shown),
         periods: (isPremium ? day.periods : []).map(({ name, feelsLikeC }) => ({
             name: t(`period.${name}`),
-            temperature: words.temp(feelsLikeC),
+            temperature: t("figure.feels", { temp: words.temp(feelsLikeC) }),
             ...shown(mainItem(periodOutfit(day, name)))
         })),
         uv: isPremium ? words.uvBadge(uv) : "",

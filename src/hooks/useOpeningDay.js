@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { useEffect } from "react";
 import { useStore } from "react-redux";
 
-import { EVENING } from "@/advice/days";
+import { EVENING } from "@/advice/calendar";
 import { openingDay } from "@/advice/wearer";
 import { selectPlaceZone, selectWearer } from "@/state/selectors";
 import { onResume } from "@/utils/appEvents";

@@ -1,29 +1,28 @@
-const comparisonText = (words, { trend, degrees }, against) =>
-    words.t(`header.${against}.${trend}`, { degrees: words.difference(degrees) });
+const comparisonText = (words, { change, present }) =>
+    change &&
+    words.t(`header.${present ? "yesterday" : "today"}.${change.trend}`, {
+        degrees: words.difference(change.degrees)
+    });
 
-const nowLines = ({ t, temp, spokenTemp }, { tempC, feelsLikeC }) => ({
-    feels: t("header.feelsLike", { temp: temp(feelsLikeC) }),
-    spokenFeels: t("header.feelsLike", { temp: spokenTemp(feelsLikeC) }),
-    spokenTemperature: spokenTemp(tempC)
+const nowLines = (t, { present, airRange: [low, high] }, temp) => ({
+    temperature: temp(present.tempC),
+    feels: t("header.feelsLike", { temp: temp(present.feelsLikeC) }),
+    range: t("header.highAndLow", { high: temp(high), low: temp(low) })
 });
 
-const dayLines = (words, { tempC, minC, feelsFromC, feelsToC }) => {
-    const feels = (temp, range) =>
-        words.t("header.lowAndFeels", {
-            low: temp(minC),
-            range: range(feelsFromC, feelsToC)
-        });
+const dayLines = (t, { airRange: [low, high], feelsRange }, temp, range) => ({
+    temperature: temp(high),
+    feels: t("header.feels", { range: range(...feelsRange) }),
+    range: t("header.low", { temp: temp(low) })
+});
+
+/** The lines of a day's header, and in `spoken` as a screen reader should say them. */
+export const headerLines = (words, header) => {
+    const linesOf = header.present ? nowLines : dayLines;
     return {
-        feels: feels(words.temp, words.range),
-        spokenFeels: feels(words.spokenTemp, words.spokenRange),
-        spokenTemperature: words.t("header.high", { temp: words.spokenTemp(tempC) })
+        ...linesOf(words.t, header, words.temp, words.range),
+        spoken: linesOf(words.t, header, words.spokenTemp, words.spokenRange),
+        caption: header.present ? null : words.t("header.highLabel"),
+        comparison: comparisonText(words, header)
     };
 };
-
-/** The lines of a day's header, each also as a screen reader should say it. */
-export const headerLines = (words, header, isNow) => ({
-    ...(isNow ? nowLines : dayLines)(words, header),
-    comparison:
-        header.change &&
-        comparisonText(words, header.change, isNow ? "yesterday" : "today")
-});

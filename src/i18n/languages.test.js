@@ -1,8 +1,11 @@
-import { wordingOf } from "@test/weather";
+import { tipOf } from "@/advice/tips";
 
-import { tipText } from "./adviceWords";
+import { outfitAt } from "@test/advice";
+import { RAIN, wordingOf } from "@test/weather";
+
 import en from "./en";
 import { LANGUAGES, LANGUAGE_CODES, preferredLanguage } from "./languages";
+import { tipText } from "./tipWords";
 import { loadLanguage } from "./translator";
 
 // From Unicode's plural rules, since the phones have no Intl.PluralRules to ask.
@@ -16,7 +19,7 @@ const PLURAL_FORMS = {
 };
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const PLACEHOLDER = /{{.*?}}/g;
-const NAMES = /Open-Meteo\.com|GeoNames|Roboto|Feather|CC BY|UV|IP|km/g;
+const NAMES = /Open-Meteo\.com|GeoNames|Roboto|Feather|CC BY|UV|IP|km\/h|km|mph/g;
 
 const flatten = (texts, prefix = "") =>
     Object.entries(texts).flatMap(([key, value]) =>
@@ -104,18 +107,26 @@ test.each(LANGUAGE_CODES)("in %s, a 24-hour clock reads 13:05", (language) => {
     expect(wordingOf({ language, uses24Hours: true }).clock("13:05")).toBe("13:05");
 });
 
+test("French never breaks a range across two lines", () => {
+    expect(wordingOf({ language: "fr" }).range(9, 25)).toBe("9°\u00a0à\u00a025°");
+});
+
+test.each(LANGUAGE_CODES)(
+    "in %s, Morning and Tomorrow have different names",
+    (language) => {
+        const { t } = wordingOf({ language });
+        expect(t("period.morning")).not.toBe(t("tab.tomorrow"));
+    }
+);
+
 test("a Korean count of 1 stays Korean", () => {
     expect(wordingOf({ language: "ko" }).spokenTemp(1)).toBe("1도");
 });
 
 test("French keeps its apostrophes, also in a text set into another", () => {
     const words = wordingOf({ language: "fr" });
-    const spell = { isNow: true, from: at("09:00"), until: "midnight" };
-
-    expect(tipText(words, { key: "bring.afternoon.jacket" })).toBe(
-        "Prévoyez une veste pour l'après-midi."
-    );
-    expect(tipText(words, { key: "rain", spell })).toBe(
+    const outfit = outfitAt("09:00", [[9, 23, RAIN]]);
+    expect(tipText(words, tipOf(outfit), outfit.day)).toBe(
         "Pluie jusqu'à minuit\u00a0: prenez un parapluie."
     );
 });

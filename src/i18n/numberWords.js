@@ -1,6 +1,7 @@
 import { round } from "@/utils/numbers";
 
 const UNKNOWN = "–";
+const KM_PER_MILE = 1.609344;
 
 /** Temperatures arrive in °C and leave in the user's unit. */
 export default function numberWords(t, unit) {
@@ -16,15 +17,16 @@ export default function numberWords(t, unit) {
         temp,
         spokenTemp,
         difference: (celsius) => `${round(scale(celsius))}°`,
-        range: (from, to) => {
-            if (temp(from) === temp(to)) return temp(to);
-            // A dash beside a minus sign cannot be read.
-            return wholeDegrees(from) < 0
-                ? t("range.words", { from: temp(from), to: temp(to) })
-                : t("range.dash", { from: wholeDegrees(from), to: temp(to) });
-        },
+        range: (from, to) =>
+            temp(from) === temp(to)
+                ? temp(to)
+                : t("range.temps", { from: temp(from), to: temp(to) }),
         spokenRange: (from, to) =>
             t("range.words", { from: spokenTemp(from), to: spokenTemp(to) }),
+        speed: (kph) =>
+            unit === "F"
+                ? t("speed.mph", { value: round(kph / KM_PER_MILE) })
+                : t("speed.kph", { value: round(kph) }),
         percent,
         spokenChance: (value) =>
             value === null ? null : t("forecast.chance", { chance: percent(value) }),

@@ -21,9 +21,9 @@ test("a difference converts without the 32", () => {
 });
 
 test.each([
-    [8, 22, "8–22°"],
+    [8, 22, "8° to 22°"],
     [-8, -2, "-8° to -2°"],
-    [-0.4, 3, "0–3°"],
+    [-0.4, 3, "0° to 3°"],
     [7.6, 8.4, "8°"],
     [null, null, "–"]
 ])("the range from %p to %p shows %j", (from, to, text) => {

@@ -1,71 +1,97 @@
+import { fallsText } from "./spellWords";
 import { capitalize } from "./wording";
 
-const daysOf = (words, dates, today) =>
-    words.list(
-        dates.map((date) => words.dayInSentence(date, today)),
-        "and"
-    );
+const WEEK_DAYS = 5;
 
-// A list of three coats is too much to read half awake.
-const laterWear = ({ t, list }, { laterItems, nearestItem, isLighter }) => {
-    const wear = (item) => t(`week.wear.${item}`);
-    return laterItems.length < 3
-        ? list(laterItems.map(wear), "or")
-        : t(isLighter ? "week.orLighter" : "week.orWarmer", { wear: wear(nearestItem) });
+const daysText = (words, dates, today) =>
+    dates.length === WEEK_DAYS
+        ? words.t("week.everyDay")
+        : words.list(
+              dates.map((date) => words.dayInSentence(date, today)),
+              "and"
+          );
+
+const changeSentence = (words, { kind, date, degrees, item }, today) => {
+    const { t } = words;
+    const text = t(`week.${kind}.${degrees > 0 ? "warmer" : "colder"}`, {
+        day: words.dayInSentence(date, today),
+        degrees: words.difference(Math.abs(degrees))
+    });
+    return item
+        ? t("week.withItem", { text, wear: t(`wear.${item}`) })
+        : t("week.sentence", { text });
 };
 
-const clothesSentence = (words, { clothes, isWholeWeek }, today) => {
-    const { t } = words;
-    if (clothes.kind === "mixed") return t("week.mixed");
-
-    const weather = t(`week.weather.${clothes.item}`);
-    if (clothes.kind === "mostly") return t("week.mostly", { weather });
-    if (clothes.kind === "steady") {
-        return t(isWholeWeek ? "week.steady" : "week.steadyAsKnown", { weather });
-    }
-
-    const { firstDate, lastEvenDate, laterDates, lastsTheWeek } = clothes;
-    const name = (date) => words.dayInSentence(date, today);
-    const values = { weather, wear: laterWear(words, clothes), day: name(firstDate) };
-    if (!lastsTheWeek) {
-        return t("week.thenOn", { ...values, days: daysOf(words, laterDates, today) });
-    }
-    const from = name(laterDates[0]);
-    return lastEvenDate && lastEvenDate !== firstDate
-        ? t("week.untilThen", { ...values, day: name(lastEvenDate) })
-        : t("week.thenFrom", { ...values, from });
+const steadySentence = ({ t }, { isWholeWeek, steadyItem }) => {
+    if (!isWholeWeek) return t("week.steadyAsKnown");
+    return steadyItem
+        ? t("week.steady", { weather: t(`week.weather.${steadyItem}`) })
+        : t("week.steadyPlain");
 };
 
-const wetSentence = (words, { wet, isWholeWeek }, today) => {
-    if (!wet) return null;
-    const { t } = words;
-    if (!wet.length) return t("week.dry");
-    const kinds = wet.map(({ type, dates, isEveryDay }) =>
-        t(`week.wet.${type}`, {
-            days:
-                isWholeWeek && isEveryDay
-                    ? t("week.everyDay")
-                    : daysOf(words, dates, today)
+/** "today and Friday, and overnight into Sunday" */
+const wetDaysText = (words, wetDays, today) =>
+    ["out", "overnight", "outside"]
+        .flatMap((when) => {
+            const dates = wetDays
+                .filter((day) => day.when === when)
+                .map(({ date }) => date);
+            if (!dates.length) return [];
+            const days = daysText(words, dates, today);
+            return when === "out" ? days : words.t(`week.${when}`, { days });
         })
-    );
-    return t("week.wetDays", { kinds: kinds.join(t("list.clauseSeparator")) });
+        .reduce((first, last) => words.t("week.also", { first, last }));
+
+// A day whose plan says "Showers possible" is no part of a promised dry week.
+const drySentence = (words, { showeryDates, isDry }, today) =>
+    showeryDates.length
+        ? words.t("week.showery", { days: daysText(words, showeryDates, today) })
+        : isDry && words.t("week.dry");
+
+const wetSentence = (words, { wetDays }, today) => {
+    const { t } = words;
+    const kindOf = ({ falls }) => fallsText(words, [...falls].sort());
+    const clauses = [...new Set(wetDays.map(kindOf))].map((falls) => {
+        const own = wetDays.filter((day) => kindOf(day) === falls);
+        return t("week.wet", { falls, days: wetDaysText(words, own, today) });
+    });
+    return t("week.wetDays", { kinds: clauses.join(t("list.clauseSeparator")) });
 };
 
 export const weekText = (words, summary, today) =>
-    [clothesSentence(words, summary, today), wetSentence(words, summary, today)]
+    [
+        ...summary.changes.map((change) => changeSentence(words, change, today)),
+        !summary.changes.length && steadySentence(words, summary),
+        ...summary.dangers.map(({ kind, dates }) =>
+            words.t(`week.danger.${kind}`, { days: daysText(words, dates, today) })
+        ),
+        (summary.wetDays.length ? wetSentence : drySentence)(words, summary, today)
+    ]
         .filter(Boolean)
         .map(capitalize)
         .join(words.t("list.sentenceSeparator"));
+
+/** The small print of a Forecast row; empty when there is none. */
+export const rowNote = (words, { wetNote, feelsRange }) =>
+    [
+        wetNote &&
+            capitalize(
+                words.t(`week.note.${wetNote.when}`, {
+                    falls: fallsText(words, wetNote.falls)
+                })
+            ),
+        feelsRange && words.t("header.feels", { range: words.range(...feelsRange) })
+    ]
+        .filter(Boolean)
+        .join(" · ");
 
 /** What a Forecast row's icon and chance show, for a screen reader. */
 export const spokenSky = (words, { sky, precipProb }) =>
     words.series([words.t(`sky.${sky.condition}`), words.spokenChance(precipProb)]);
 
 /** What a Forecast row's bar shows, for a screen reader. */
-export const spokenTemperatures = ({ t, series, spokenTemp, spokenRange }, row) =>
+export const spokenTemperatures = ({ t, series, spokenTemp }, row) =>
     series([
         t("header.low", { temp: spokenTemp(row.minC) }),
-        t("header.high", { temp: spokenTemp(row.maxC) }),
-        row.feelsDifferent &&
-            t("header.feels", { range: spokenRange(row.feelsMinC, row.feelsMaxC) })
+        t("header.high", { temp: spokenTemp(row.maxC) })
     ]);

@@ -19,7 +19,7 @@ import { pendingNotices } from "@test/phone/notifications";
 import { holdNext, phone } from "@test/phone/phone";
 import { busan, givenPremium, givenUser, seoul, warmInBusan } from "@test/phone/user";
 
-const MILD = "15° / feels 15° · Jacket, long-sleeve shirt, jeans";
+const MILD = "15° / feels 15° · Jacket, long sleeves, jeans";
 const times = () => pendingNotices().map(({ at }) => at);
 const mornings = (days, clock = "07:00+09:00") =>
     days.map((day) => new Date(`2026-11-${day}T${clock}`));
@@ -35,7 +35,8 @@ test("five mornings get an outfit and the sixth a reminder, never doubled", asyn
     await launchStore();
     expect(times()).toEqual(mornings(SIX_DAYS));
     expect(pendingNotices().map(({ body }) => body)).toEqual([
-        ...Array(5).fill(MILD),
+        MILD,
+        ...Array(4).fill(`${MILD}\nForecast from Tuesday`),
         "Open the app for today's outfit"
     ]);
     const channels =

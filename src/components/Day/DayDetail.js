@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
-import { forecastDates } from "@/advice/days";
+import { forecastDates } from "@/advice/calendar";
 import Button from "@/components/Common/Button";
 import Message from "@/components/Common/Message";
 import useOutlook from "@/hooks/useOutlook";
@@ -16,7 +16,7 @@ const DayDetail = () => {
     const t = useT();
     const { date } = useLocalSearchParams();
     const outlook = useOutlook();
-    const [choice, setChoice] = useState(null);
+    const [choice, setChoice] = useState({});
 
     if (outlook && !forecastDates(outlook.today).includes(date)) {
         return (
@@ -29,8 +29,6 @@ const DayDetail = () => {
         <DayPage
             outlook={outlook}
             date={date}
-            first="day"
-            isDetail
             choice={choice}
             onChoose={setChoice}
             onBack={toForecast}

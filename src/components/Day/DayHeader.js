@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { headerOfDay, headerOfNow } from "@/advice/dayOverview";
 import Fact from "@/components/Common/Fact";
 import Label from "@/components/Common/Label";
+import layout from "@/components/Common/layout";
 import SkyIcon from "@/components/Sky/SkyIcon";
 import useIsCramped from "@/hooks/useIsCramped";
 import { useWording } from "@/hooks/useWording";
@@ -11,37 +12,48 @@ import { headerLines } from "@/i18n/headerWords";
 
 import UvBadge from "./UvBadge";
 
-const DayHeader = ({ outlook, date, isNow }) => {
+const DayHeader = ({ day, followsNow }) => {
     const words = useWording();
-    const isCramped = useIsCramped(360);
-    const header = isNow ? headerOfNow(outlook) : headerOfDay(outlook, date);
-    const lines = headerLines(words, header, isNow);
+    const isCramped = useIsCramped();
+    if (!day.hours.length) return null;
+    const header = (followsNow ? headerOfNow : headerOfDay)(day);
+    const { caption, spoken, ...lines } = headerLines(words, header);
 
-    const feels = (
-        <View style={isCramped ? styles.ownLine : styles.between}>
-            <Fact label={lines.spokenFeels}>
-                <Label kind="strong" testID="feels-like">
-                    {lines.feels}
-                </Label>
-            </Fact>
-            {lines.comparison && <Label kind="note">{lines.comparison}</Label>}
-        </View>
-    );
     return (
-        <View style={[styles.header, isCramped && styles.wraps]}>
-            <Fact label={lines.spokenTemperature}>
+        <View style={!isCramped && styles.header}>
+            <Fact label={words.series([caption, spoken.temperature])}>
+                {caption && (
+                    <Label kind="note" style={styles.caption}>
+                        {caption}
+                    </Label>
+                )}
                 <Label kind="hero" testID="temperature" maxFontSizeMultiplier={1.4}>
-                    {words.temp(header.tempC)}
+                    {lines.temperature}
                 </Label>
             </Fact>
-            {!isCramped && feels}
-            <View style={styles.sky}>
-                <Fact label={words.t(`sky.${header.sky.condition}`)}>
-                    <SkyIcon sky={header.sky} size={36} />
-                </Fact>
-                <UvBadge uv={header.uv} />
+            <View style={!isCramped && layout.fill}>
+                <View style={styles.line}>
+                    <View style={layout.fill}>
+                        <Fact label={spoken.feels}>
+                            <Label kind="strong" testID="feels-like">
+                                {lines.feels}
+                            </Label>
+                        </Fact>
+                        <Fact label={spoken.range}>
+                            <Label kind="note">{lines.range}</Label>
+                        </Fact>
+                    </View>
+                    <Fact label={words.t(`sky.${header.sky.condition}`)}>
+                        <SkyIcon sky={header.sky} size={32} />
+                    </Fact>
+                </View>
+                <View style={isCramped ? styles.stacked : styles.line}>
+                    <Label kind="note" style={!isCramped && layout.fill}>
+                        {lines.comparison}
+                    </Label>
+                    <UvBadge uv={header.uv} />
+                </View>
             </View>
-            {isCramped && feels}
         </View>
     );
 };
@@ -50,13 +62,12 @@ const styles = StyleSheet.create({
     header: {
         flexDirection: "row",
         alignItems: "center",
-        justifyContent: "space-between",
-        columnGap: 10
+        columnGap: 14,
+        marginBottom: -4
     },
-    wraps: { flexWrap: "wrap" },
-    between: { flex: 1, gap: 1, paddingLeft: 4 },
-    ownLine: { width: "100%", gap: 1 },
-    sky: { alignItems: "flex-end", gap: 4, maxWidth: "100%" }
+    caption: { marginLeft: 3, marginBottom: -9 },
+    line: { flexDirection: "row", alignItems: "flex-start", columnGap: 6 },
+    stacked: { alignItems: "flex-start", gap: 4 }
 });
 
 export default memo(DayHeader);

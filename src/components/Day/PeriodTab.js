@@ -7,12 +7,12 @@ import layout from "@/components/Common/layout";
 import { useT } from "@/hooks/useWording";
 import { colors, fonts } from "@/utils/theme";
 
-const PeriodTab = ({ name, isChosen, isOver, onChoose }) => (
+const PeriodTab = ({ name, isFirst, isChosen, isOver, onChoose }) => (
     <Touchable
         role="tab"
         aria-selected={isChosen}
         testID={`period-${name}`}
-        onPress={() => onChoose(name)}
+        onPress={() => onChoose(isFirst ? {} : { period: name })}
         style={[styles.tab, isChosen && styles.chosen]}
     >
         <Label

@@ -1,26 +1,35 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { PERIODS } from "@/advice/calendar";
 import { isOver } from "@/advice/dayOverview";
-import { PERIODS } from "@/advice/days";
 import { colors } from "@/utils/theme";
 
 import PeriodTab from "./PeriodTab";
 
-/** `first` is "now" or "day". No tab is chosen while an hour is. */
-const PeriodTabs = ({ day, first, chosen, onChoose }) => (
-    <View role="tablist" style={styles.tabs}>
-        <PeriodTab name={first} isChosen={chosen === first} onChoose={onChoose} />
-        {PERIODS.map((period) => (
+/** No tab is `chosen` while an hour is. */
+const PeriodTabs = ({ day, chosen, onChoose }) => {
+    const first = day.showsNow ? "now" : "day";
+    return (
+        <View role="tablist" style={styles.tabs}>
             <PeriodTab
-                key={period.name}
-                name={period.name}
-                isChosen={chosen === period.name}
-                isOver={isOver(period, day)}
+                isFirst
+                name={first}
+                isChosen={chosen === first}
                 onChoose={onChoose}
             />
-        ))}
-    </View>
-);
+            {PERIODS.map((period) => (
+                <PeriodTab
+                    key={period.name}
+                    name={period.name}
+                    isChosen={chosen === period.name}
+                    isOver={isOver(period, day)}
+                    onChoose={onChoose}
+                />
+            ))}
+        </View>
+    );
+};
 
 const styles = StyleSheet.create({
     tabs: {
@@ -31,4 +40,4 @@ const styles = StyleSheet.create({
     }
 });
 
-export default PeriodTabs;
+export default memo(PeriodTabs);

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from "react-native";
 
+import { swingOf } from "@/advice/dayOverview";
+import { tipOf } from "@/advice/tips";
 import Label from "@/components/Common/Label";
-import Touchable from "@/components/Common/Touchable";
 import layout from "@/components/Common/layout";
+import Chip from "@/components/Hours/Chip";
 import OutfitCards from "@/components/Outfit/OutfitCards";
 import { useWording } from "@/hooks/useWording";
-import { basisText, swingText, tipText } from "@/i18n/adviceWords";
-import { colors } from "@/utils/theme";
+import { hourTitle } from "@/i18n/hourWords";
+import { basisText } from "@/i18n/outfitWords";
+import { swingText, tipText } from "@/i18n/tipWords";
 
-/** The cards of one outfit and its lines. `onBack` leaves a tapped hour for `first`. */
-const ShownOutfit = ({ outfit, swing, first, onBack }) => {
+/** One outfit on the screen of `day`. `onBack` leaves a tapped `hour` for the first tab. */
+const ShownOutfit = ({ day, outfit, hour, onBack }) => {
     const words = useWording();
     if (!outfit) {
         return (
@@ -18,53 +21,43 @@ const ShownOutfit = ({ outfit, swing, first, onBack }) => {
             </View>
         );
     }
-    const isHour = outfit.kind === "hour";
+    const swing = !hour && swingOf(day);
     const basis = basisText(words, outfit);
     return (
-        <>
-            <OutfitCards outfit={outfit} />
+        <View style={layout.stack}>
+            {hour && (
+                <Chip
+                    isMarked
+                    testID="hour-back"
+                    icon="x"
+                    title={hourTitle(words, hour, day)}
+                    action={words.t(`forecast.backTo.${day.showsNow ? "now" : "day"}`)}
+                    onPress={onBack}
+                />
+            )}
             <View aria-live="polite" style={styles.lines}>
                 <Label kind="lead" testID="tip">
-                    {tipText(words, outfit.tip)}
+                    {tipText(words, tipOf(outfit), day)}
                 </Label>
-                {basis !== "" && (
-                    <View style={[layout.spread, layout.wrap]}>
-                        <Label kind={isHour ? "control" : "note"} testID="basis">
-                            {basis}
-                        </Label>
-                        {isHour && (
-                            <Touchable
-                                testID="hour-back"
-                                onPress={onBack}
-                                style={styles.back}
-                            >
-                                <Label kind="control" style={styles.backTitle}>
-                                    {words.t(`forecast.backTo.${first}`)}
-                                </Label>
-                            </Touchable>
-                        )}
-                    </View>
-                )}
-                {swing && !isHour && (
+                {swing && (
                     <Label kind="note" testID="swing-tip">
                         {swingText(words, swing)}
                     </Label>
                 )}
+                {basis && (
+                    <Label kind="note" testID="basis">
+                        {basis}
+                    </Label>
+                )}
             </View>
-        </>
+            <OutfitCards day={day} outfit={outfit} />
+        </View>
     );
 };
 
 const styles = StyleSheet.create({
     missing: { minHeight: 190, alignItems: "center", justifyContent: "center" },
-    lines: { gap: 3, paddingHorizontal: 2, paddingVertical: 2 },
-    back: {
-        maxWidth: "100%",
-        paddingHorizontal: 14,
-        borderRadius: 22,
-        backgroundColor: colors.text
-    },
-    backTitle: { color: colors.ink, textAlign: "center" }
+    lines: { gap: 2, paddingHorizontal: 2, paddingVertical: 1 }
 });
 
 export default ShownOutfit;

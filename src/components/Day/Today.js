@@ -1,5 +1,6 @@
-import DayTab from "./DayTab";
+import DayPage from "./DayPage";
+import useDayTab from "./useDayTab";
 
-const Today = () => <DayTab route="/today" daysAhead={0} />;
+const Today = () => <DayPage {...useDayTab("/today", 0)} />;
 
 export default Today;

@@ -1,5 +1,6 @@
-import DayTab from "./DayTab";
+import DayPage from "./DayPage";
+import useDayTab from "./useDayTab";
 
-const Tomorrow = () => <DayTab route="/tomorrow" daysAhead={1} />;
+const Tomorrow = () => <DayPage {...useDayTab("/tomorrow", 1)} />;
 
 export default Tomorrow;

@@ -16,6 +16,9 @@ const UvBadge = ({ uv }) => (
 
 const styles = StyleSheet.create({
     badge: {
+        flexShrink: 0,
+        maxWidth: "100%",
+        marginTop: 3,
         paddingHorizontal: 9,
         paddingVertical: 4,
         borderRadius: 12,

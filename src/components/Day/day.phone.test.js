@@ -31,7 +31,7 @@ const HEAVY = ["heavyCoat", "knit", "warmTrousers"];
 beforeEach(() => givenUser());
 
 test("fetched on Thursday at 23:00 and offline on Friday at 07:00, it shows Friday", async () => {
-    phone.weather = (hour, day) => (day === 1 && hour === 7 ? { feelsLikeC: 6 } : {});
+    phone.weather = (_, day) => (day === 1 ? { feelsLikeC: 6 } : {});
     givenCache(seoul, "2026-11-12T23:00+09:00");
     phone.isConnected = false;
     setClock("2026-11-13T07:00+09:00");
@@ -77,7 +77,7 @@ test("a tapped hour changes the cards and not the header, and has a way back", a
     expect(itemsShown()).toEqual(HEAVY);
     expect(textOf("temperature")).toBe("15°");
 
-    await tapButton("Back to now");
+    await tapButton("14:00, Back to all day");
     expect(itemsShown()).toContain("jacket");
 });
 

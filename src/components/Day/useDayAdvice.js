@@ -1,32 +1,38 @@
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
-import { dayOf, swingOf } from "@/advice/dayOverview";
-import { allDayOutfit, hourOutfit, nowOutfit, periodOutfit } from "@/advice/outfits";
+import { dayOf } from "@/advice/day";
+import { firstOutfit, hourOutfit, nowOutfit, periodOutfit } from "@/advice/outfits";
 import { next24Hours } from "@/advice/strip";
-import { selectSettings } from "@/state/selectors";
+import { selectWearer } from "@/state/selectors";
 
-/** A day, and the outfit to show of it. `choice` is a tab's name or an hour's instant. */
-export default function useDayAdvice(outlook, date, first, choice) {
-    const settings = useSelector(selectSettings);
-
+/**
+ * A day, its `first` outfit, its strip's `hours`, and the outfit `shown` for `choice`: a
+ * `{ period }`, an hour's instant `{ at }`, or `{}` for the first tab. Null with no outlook.
+ */
+export default function useDayAdvice(outlook, date, followsNow, choice) {
+    const wearer = useSelector(selectWearer);
+    const hours = useMemo(
+        () => outlook && (followsNow ? next24Hours(outlook) : outlook.hoursOn(date)),
+        [outlook, date, followsNow]
+    );
     const advice = useMemo(() => {
-        const isNow = first === "now";
-        const day = dayOf(outlook, date, settings);
-        return {
-            day,
-            outfit: isNow ? nowOutfit(day) : allDayOutfit(day),
-            swing: swingOf(day),
-            hours: isNow ? next24Hours(outlook) : day.hours
-        };
-    }, [outlook, date, first, settings]);
+        if (!outlook) return null;
+        const day = dayOf(outlook, date, wearer);
+        return { day, first: firstOutfit(day), hours };
+    }, [outlook, date, wearer, hours]);
+    if (!advice) return null;
 
-    if (typeof choice === "string" && choice !== first) {
-        return { ...advice, chosen: choice, shown: periodOutfit(advice.day, choice) };
-    }
+    const { day, first } = advice;
+    if (choice.period)
+        return { ...advice, tab: choice.period, shown: periodOutfit(day, choice.period) };
+
     // An hour that has left the strip gives way to the first tab.
-    const hour = advice.hours.find(({ at }) => at === choice);
-    return hour
-        ? { ...advice, chosen: choice, shown: hourOutfit(outlook, hour, settings) }
-        : { ...advice, chosen: first, shown: advice.outfit };
+    const hour = hours.find(({ at }) => at === choice.at);
+    if (!hour) return { ...advice, tab: day.showsNow ? "now" : "day", shown: first };
+    return {
+        ...advice,
+        hour,
+        shown: hour === outlook.present ? nowOutfit(day) : hourOutfit(day, hour)
+    };
 }

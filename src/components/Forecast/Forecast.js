@@ -1,4 +1,4 @@
-import { forecastDates } from "@/advice/days";
+import { forecastDates } from "@/advice/calendar";
 import Label from "@/components/Common/Label";
 import WeatherPage from "@/components/Weather/WeatherPage";
 import useOutlook from "@/hooks/useOutlook";

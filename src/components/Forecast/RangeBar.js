@@ -1,7 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 
-import { useWording } from "@/hooks/useWording";
 import { colors } from "@/utils/theme";
 
 const colorOf = (celsius) => {
@@ -11,8 +10,7 @@ const colorOf = (celsius) => {
 };
 
 /** A day's span on the week's `scale`. */
-const RangeBar = ({ minC, maxC, scale }) => {
-    const { wholeDegrees } = useWording();
+const RangeBar = ({ row: { minC, maxC }, words: { wholeDegrees }, scale }) => {
     // By the figures beside it, so that two days that read alike also look alike.
     const between = (from, to) => ({ flexGrow: wholeDegrees(to) - wholeDegrees(from) });
     return (

@@ -1,40 +1,66 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import { column } from "@/advice/days";
-import { weekRows, weekSummary } from "@/advice/week";
+import { column } from "@/advice/calendar";
+import { weekRows } from "@/advice/week";
+import { weekSummary } from "@/advice/weekSummary";
 import Label from "@/components/Common/Label";
+import useIsCramped from "@/hooks/useIsCramped";
+import useTextScale from "@/hooks/useTextScale";
 import { useWording } from "@/hooks/useWording";
 import { weekText } from "@/i18n/weekWords";
-import { selectSettings } from "@/state/selectors";
+import { selectWearer } from "@/state/selectors";
 import { highest, lowest } from "@/utils/numbers";
+import { widthInLetters } from "@/utils/text";
+import { fonts, textSize } from "@/utils/theme";
 
 import DayRow from "./DayRow";
 
+const DIGIT_WIDTH = 8.4;
+// Past this many letters, large type would push the fifth row off the screen.
+const LONG_SUMMARY = 150;
+
 const Week = ({ outlook }) => {
     const words = useWording();
-    const rows = weekRows(outlook, useSelector(selectSettings));
+    const textScale = useTextScale();
+    const isCramped = useIsCramped();
+    const rows = weekRows(outlook, useSelector(selectWearer));
     const summary = weekSummary(rows);
-    const scale = {
-        minC: lowest(column(rows, "minC")),
-        maxC: highest(column(rows, "maxC"))
-    };
+    const text = summary
+        ? weekText(words, summary, outlook.today)
+        : words.t("forecast.noForecast");
+    const isLong = widthInLetters(text) > LONG_SUMMARY;
+
+    const [minC, maxC] = [lowest(column(rows, "minC")), highest(column(rows, "maxC"))];
+    const figureWidth =
+        Math.max(words.temp(minC).length, words.temp(maxC).length) * DIGIT_WIDTH;
+    const scale = { minC, maxC, figureWidth };
     return (
         <>
-            <Label kind="headline" testID="week-summary" style={styles.summary}>
-                {summary
-                    ? weekText(words, summary, outlook.today)
-                    : words.t("forecast.noForecast")}
+            <Label
+                kind="headline"
+                testID="week-summary"
+                style={[styles.summary, isLong && styles.long]}
+            >
+                {text}
             </Label>
             {rows.map((row) => (
-                <DayRow key={row.date} row={row} today={outlook.today} scale={scale} />
+                <DayRow key={row.date} {...{ row, words, scale, textScale, isCramped }} />
             ))}
         </>
     );
 };
 
 const styles = StyleSheet.create({
-    summary: { flexShrink: 0, marginHorizontal: 2, marginTop: 8, marginBottom: 4 }
+    summary: {
+        flexShrink: 0,
+        marginHorizontal: 2,
+        marginTop: 8,
+        marginBottom: 4,
+        fontSize: textSize(22)
+    },
+    long: { fontSize: textSize(16), fontFamily: fonts.regular }
 });
 
-export default Week;
+export default memo(Week);

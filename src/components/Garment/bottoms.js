@@ -19,6 +19,19 @@ export const bottoms = {
             "M20 11 H44 M32 11 V22 M20 18 q6 0 6 -7 M44 18 q-6 0 -6 -7 M17 54 h11 M36 54 h11"
         )
     ],
+    trousers: [
+        shape("M20 6 H44 L47 59 H36 L32 24 L28 59 H17Z", "#aeb6c4"),
+        seam("M20 11 H44 M32 11 V22 M25 20 L23 58 M39 20 L41 58")
+    ],
+    skirt: [
+        shape("M22 12 H42 L54 49 Q32 55 10 49Z", "#c9b0f2"),
+        seam("M20.5 17.5 H43.5 M26.5 19 L21 51 M32 19 V52 M37.5 19 L43 51")
+    ],
+    skirtAndTights: [
+        shape("M23 36 H30 L29 59 H25Z M34 36 H41 L39 59 H35Z", "#8d87a8"),
+        shape("M23 6 H41 L51 38 Q32 43 13 38Z", "#e79bb0"),
+        seam("M22 11 H42 M27 12 L23 39 M32 12 V40 M37 12 L41 39")
+    ],
     warmTrousers: [
         shape("M19 6 H45 Q50 26 48 55 H36 L32 26 L28 55 H16 Q14 26 19 6Z", "#c2917c"),
         seam(

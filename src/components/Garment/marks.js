@@ -1,4 +1,4 @@
-import { WHITE, circle, line, shape } from "./strokes";
+import { WHITE, line, shape } from "./strokes";
 
 /** Signs that stand where a garment would: an empty slot, or weather to beware of. */
 export const marks = {
@@ -34,9 +34,11 @@ export const marks = {
             4
         )
     ],
-    thermometer: [
-        shape("M26 11 a6 6 0 0 1 12 0 V39 a11 11 0 1 1 -12 0Z", "#eef3fa"),
-        shape(`${circle(32, 48.2, 6)} M30.8 21 H33.2 V42 H30.8Z`, "#f26d5b"),
-        line("M44 13 h6 M44 21 h4 M44 29 h6", "#eef3fa", 2.4)
+    cloud: [
+        shape(
+            "M18 40 a11 11 0 0 1 -1 -22 A16 16 0 0 1 47 21 a9.5 9.5 0 0 1 0 19Z",
+            "#dcecf7"
+        ),
+        line("M22 48 l-2 7 M33 48 l-2 7 M44 48 l-2 7", "#a8dcff", 3.6)
     ]
 };

@@ -3,20 +3,21 @@ import { StyleSheet, View } from "react-native";
 
 import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
-import Garment from "@/components/Garment/Garment";
+import SkyIcon from "@/components/Sky/SkyIcon";
 import { hourLabel, spokenHour } from "@/i18n/hourWords";
 import { colors, fonts } from "@/utils/theme";
 
-const DRAWING = 22;
+import { SKY_HEIGHT } from "./stripSizes";
 
 const HourCell = ({ cell, words, sizes, drop, isChosen, onChoose }) => {
-    const { hour, drawings } = cell;
+    const { hour } = cell;
     return (
         <Touchable
+            repeats
             testID="hour"
             aria-label={spokenHour(words, cell)}
             aria-pressed={isChosen}
-            onPress={() => onChoose(hour.at)}
+            onPress={() => onChoose({ at: hour.at })}
             style={[
                 styles.cell,
                 { width: sizes.cellWidth },
@@ -34,25 +35,24 @@ const HourCell = ({ cell, words, sizes, drop, isChosen, onChoose }) => {
             >
                 {hourLabel(words, cell)}
             </Label>
+            <View style={styles.sky}>
+                <SkyIcon sky={cell.sky} size={17} />
+            </View>
             <Label
-                kind="strong"
+                kind="control"
                 style={{ marginTop: drop, height: sizes.tempHeight + sizes.rise - drop }}
             >
                 {words.temp(hour.tempC)}
             </Label>
-            <View style={styles.drawings}>
-                {drawings.map((id, index) => (
-                    <Garment
-                        key={index}
-                        id={id}
-                        size={drawings.length > 2 ? DRAWING * 0.75 : DRAWING}
-                    />
-                ))}
-            </View>
-            <Label kind="small" style={cell.isWet && styles.wet}>
+            <Label
+                kind="small"
+                style={[styles.chance, cell.isWet ? styles.wet : styles.quiet]}
+            >
                 {words.percent(hour.precipProb)}
             </Label>
-            <Label kind="fine">{words.uvIndex(cell.uv)}</Label>
+            <Label kind="small" style={cell.isSunny ? styles.sunny : styles.quiet}>
+                {words.uvIndex(cell.uv)}
+            </Label>
         </Touchable>
     );
 };
@@ -62,22 +62,20 @@ const styles = StyleSheet.create({
         alignItems: "center",
         justifyContent: "flex-start",
         paddingBottom: 8,
-        borderRadius: 14
+        borderRadius: 16
     },
     chosen: {
         backgroundColor: colors.glass,
-        boxShadow: `inset 0 0 0 1.5px ${colors.text}`
+        boxShadow: `inset 0 0 0 2px ${colors.sun}`
     },
     newDay: { borderRadius: 0, boxShadow: `-1px 0 0 ${colors.outline}` },
     time: { paddingTop: 8, color: colors.text },
     dayName: { color: colors.sun, fontFamily: fonts.medium },
-    drawings: {
-        flexDirection: "row",
-        alignItems: "center",
-        height: DRAWING + 6,
-        paddingTop: 3
-    },
-    wet: { color: colors.wet }
+    sky: { height: SKY_HEIGHT, justifyContent: "center" },
+    chance: { marginTop: 7 },
+    wet: { color: colors.wet },
+    sunny: { color: colors.sun },
+    quiet: { color: colors.dimmed, fontFamily: fonts.regular }
 });
 
 export default memo(HourCell);

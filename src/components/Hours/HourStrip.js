@@ -2,18 +2,20 @@ import { memo, useMemo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import { isWaking } from "@/advice/days";
+import { stripOf } from "@/advice/strip";
 import layout from "@/components/Common/layout";
 import useColumnWidth from "@/hooks/useColumnWidth";
 import useTextScale from "@/hooks/useTextScale";
 import { useWording } from "@/hooks/useWording";
+import { hourOf } from "@/utils/time";
 
 import Curve from "./Curve";
 import HourCell from "./HourCell";
 import { dropsOf, stripSizes } from "./stripSizes";
-import useSidewaysScroll from "./useSidewaysScroll";
+import useOpeningScroll from "./useOpeningScroll";
+import useSidewaysWheel from "./useSidewaysWheel";
 
-const HourStrip = ({ cells, chosen, opensAtMorning, onChoose }) => {
+const HourStrip = ({ outlook, hours, opensAtHour, choice, onChoose }) => {
     const words = useWording();
     const textScale = useTextScale();
     const columnWidth = useColumnWidth();
@@ -22,25 +24,31 @@ const HourStrip = ({ cells, chosen, opensAtMorning, onChoose }) => {
         () => stripSizes({ columnWidth, textScale, uses24Hours }),
         [columnWidth, textScale, uses24Hours]
     );
+    const cells = useMemo(() => stripOf(hours, outlook), [hours, outlook]);
     const drops = useMemo(
         () =>
             dropsOf(
-                cells.map(({ hour }) => hour.tempC),
+                hours.map(({ tempC }) => tempC),
                 sizes.rise
             ),
-        [cells, sizes]
+        [hours, sizes]
     );
-    const morning = opensAtMorning ? cells.findIndex(({ hour }) => isWaking(hour)) : 0;
-    const scrolling = useSidewaysScroll(Math.max(0, morning) * sizes.cellWidth);
+    const opening = hours.findIndex(({ time }) => hourOf(time) >= opensAtHour);
+    const { ref, contentOffset } = useOpeningScroll(
+        Math.max(0, opening) * sizes.cellWidth,
+        choice
+    );
+    useSidewaysWheel(ref);
 
     return (
         <ScrollView
+            ref={ref}
             horizontal
             role="group"
             aria-label={words.t("forecast.hourly")}
+            contentOffset={contentOffset}
             showsHorizontalScrollIndicator={false}
             style={[layout.glass, styles.strip]}
-            {...scrolling}
         >
             {cells.map((cell, index) => (
                 <HourCell
@@ -49,7 +57,7 @@ const HourStrip = ({ cells, chosen, opensAtMorning, onChoose }) => {
                     words={words}
                     sizes={sizes}
                     drop={drops[index]}
-                    isChosen={cell.hour.at === chosen}
+                    isChosen={cell.hour.at === choice.at}
                     onChoose={onChoose}
                 />
             ))}

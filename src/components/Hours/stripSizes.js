@@ -1,5 +1,7 @@
 import { sizes } from "@/utils/theme";
 
+export const SKY_HEIGHT = 26;
+
 // Half a cell at the edge shows that the strip scrolls.
 const cellWidthIn = (stripWidth, leastWidth) =>
     stripWidth / (Math.floor(stripWidth / leastWidth - 0.5) + 0.5);
@@ -9,14 +11,14 @@ export const stripSizes = ({ columnWidth, textScale, uses24Hours }) => {
     // "오전 10시" needs more room than "10:00".
     const leastWidth = (uses24Hours ? 52 : 62) * textScale;
     const labelHeight = 24 * textScale;
-    const tempHeight = 22 * textScale;
-    const rise = 22;
+    const tempHeight = 21 * textScale;
+    const rise = 16;
     return {
         cellWidth: cellWidthIn(columnWidth - 2 * sizes.gutter, leastWidth),
         labelHeight,
         tempHeight,
         rise,
-        curveTop: labelHeight + tempHeight
+        curveTop: labelHeight + SKY_HEIGHT + tempHeight
     };
 };
 

@@ -1,52 +1,84 @@
 import { StyleSheet, View } from "react-native";
 
+import { byReason } from "@/advice/accessories";
 import Label from "@/components/Common/Label";
 import layout from "@/components/Common/layout";
+import useTextScale from "@/hooks/useTextScale";
 import { useWording } from "@/hooks/useWording";
-import { reasonText } from "@/i18n/adviceWords";
+import { reasonText } from "@/i18n/outfitWords";
+import { widthInLetters } from "@/utils/text";
 
 import Accessory from "./Accessory";
-import SeasonLine from "./SeasonLine";
+import SeasonBanners from "./SeasonBanners";
 
-const AccessoriesCard = ({ accessories, seasonItems }) => {
+const LETTER_WIDTH = 7;
+
+/** A reason stands beside its items if it fits there on two lines, else under them. */
+const leastWidthOf = (text) =>
+    LETTER_WIDTH *
+    Math.max(
+        widthInLetters(text) * 0.55,
+        ...(text.match(/[!-ɏ]+/g) ?? []).map(widthInLetters)
+    );
+
+const AccessoriesCard = ({ day, outfit, onOpen }) => {
     const words = useWording();
+    const textScale = useTextScale();
+    const rows = byReason(outfit).map(({ reason, ids }) => ({
+        ids,
+        text: reasonText(words, reason, day)
+    }));
     return (
         <View
             role="group"
             aria-label={words.t("slot.accessories")}
             style={[layout.glass, styles.card]}
         >
-            {accessories.length > 0 && (
-                <View style={styles.items}>
-                    {accessories.map(({ id, reason }) => (
+            {rows.map(({ ids, text }, index) => (
+                <View key={index} testID="reason" style={styles.row}>
+                    {ids.map((id) => (
                         <Accessory
-                            key={id}
+                            key={outfit.swappedFrom[id]}
+                            isNamed
                             id={id}
-                            name={words.item(id)}
-                            reason={reasonText(words, reason)}
+                            original={outfit.swappedFrom[id]}
+                            onOpen={onOpen}
                         />
                     ))}
+                    <Label
+                        kind="note"
+                        style={[
+                            styles.reason,
+                            { minWidth: leastWidthOf(text) * textScale }
+                        ]}
+                    >
+                        {text}
+                    </Label>
                 </View>
-            )}
-            {seasonItems.length > 0 && <SeasonLine ids={seasonItems} />}
-            {accessories.length + seasonItems.length === 0 && (
-                <Label kind="note" style={layout.centred}>
-                    {words.t("slot.noAccessories")}
-                </Label>
-            )}
+            ))}
+            <SeasonBanners day={day} outfit={outfit} onOpen={onOpen}>
+                {!rows.length && (
+                    <Label kind="note" style={styles.none}>
+                        {words.t("slot.noAccessories")}
+                    </Label>
+                )}
+            </SeasonBanners>
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    card: {
-        minHeight: 50,
-        justifyContent: "center",
-        gap: 5,
-        paddingHorizontal: 12,
-        paddingVertical: 8
+    card: { overflow: "hidden" },
+    row: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        columnGap: 7,
+        paddingLeft: 9,
+        paddingRight: 12
     },
-    items: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, rowGap: 6 }
+    reason: { flex: 1, paddingVertical: 4, textAlign: "right" },
+    none: { padding: 14, textAlign: "center" }
 });
 
 export default AccessoriesCard;

@@ -1,29 +1,40 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import Fact from "@/components/Common/Fact";
 import Label from "@/components/Common/Label";
+import Touchable from "@/components/Common/Touchable";
 import Garment from "@/components/Garment/Garment";
+import { useT } from "@/hooks/useWording";
+import { colors } from "@/utils/theme";
 
-const Accessory = ({ id, name, reason }) => (
-    <Fact label={`${name}, ${reason}`} testID={`item-${id}`} style={styles.accessory}>
-        <Garment id={id} size={34} />
-        <View style={styles.words}>
-            <Label kind="strong">{name}</Label>
-            <Label kind="note">{reason}</Label>
-        </View>
-    </Fact>
-);
+/** One accessory, which opens its sheet. Without `isNamed`, it is only the drawing. */
+const Accessory = ({ id, original, isNamed, onOpen }) => {
+    const t = useT();
+    return (
+        <Touchable
+            testID={`item-${id}`}
+            aria-label={t(`item.${id}`)}
+            accessibilityHint={t("sheet.hint")}
+            onPress={() => onOpen({ id: original })}
+            style={styles.accessory}
+        >
+            <Garment id={id} size={30} />
+            {isNamed && (
+                <Label kind="control" style={styles.name}>
+                    {t(`item.${id}`)}
+                </Label>
+            )}
+        </Touchable>
+    );
+};
 
 const styles = StyleSheet.create({
-    accessory: {
-        flexDirection: "row",
-        alignItems: "center",
-        gap: 6,
-        minWidth: "47%",
-        maxWidth: "100%"
-    },
-    words: { flexShrink: 1 }
+    accessory: { flexDirection: "row", alignItems: "center", gap: 3, maxWidth: "100%" },
+    name: {
+        textDecorationLine: "underline",
+        textDecorationStyle: "dotted",
+        textDecorationColor: colors.outline
+    }
 });
 
 export default memo(Accessory);

@@ -1,49 +1,36 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Fact from "@/components/Common/Fact";
-import Label from "@/components/Common/Label";
-import layout from "@/components/Common/layout";
-import Garment from "@/components/Garment/Garment";
-import useTextScale from "@/hooks/useTextScale";
+import Icon from "@/components/Common/Icon";
 import { useT } from "@/hooks/useWording";
+import { colors } from "@/utils/theme";
 
-// A longer name wraps, and does not run to the edges of its card.
-const NAME_WIDTH = 102;
+import Tile from "./Tile";
 
-/** `id` is null for an empty outer slot. With `isRow`, the words stand beside the drawing. */
-const GarmentCard = ({ slot, id, isRow }) => {
+/** `id` is null for an empty outer slot, and `original` is the item that it was swapped for. */
+const GarmentCard = ({ slot, id, original = id, isRow, onOpen }) => {
     const t = useT();
-    const name = t(id ? `item.${id}` : "slot.noOuter");
-    const maxWidth = NAME_WIDTH * useTextScale();
-    const title = <Label kind="note">{t(`slot.${slot}`)}</Label>;
     return (
-        <Fact
-            label={`${t(`slot.${slot}`)}: ${name}`}
+        <Tile
             testID={id ? `item-${id}` : undefined}
-            style={[layout.glass, isRow ? [layout.row, layout.padded] : styles.card]}
+            drawing={id ?? "none"}
+            title={slot && t(`slot.${slot}`)}
+            name={t(id ? `item.${id}` : "slot.noOuter")}
+            isRow={isRow}
+            accessibilityHint={onOpen && t("sheet.hint")}
+            onPress={onOpen && (() => onOpen({ id: original }))}
         >
-            {!isRow && title}
-            <Garment id={id ?? "none"} size={74} />
-            <View style={isRow ? layout.fill : [styles.name, { maxWidth }]}>
-                {isRow && title}
-                <Label kind="control" style={!isRow && layout.centred}>
-                    {name}
-                </Label>
-            </View>
-        </Fact>
+            {onOpen && (
+                <View style={styles.corner}>
+                    <Icon name="chevron-down" size={14} color={colors.muted} />
+                </View>
+            )}
+        </Tile>
     );
 };
 
 const styles = StyleSheet.create({
-    card: {
-        flex: 1,
-        alignItems: "center",
-        gap: 2,
-        paddingHorizontal: 2,
-        paddingVertical: 8
-    },
-    name: { flexGrow: 1, width: "100%", justifyContent: "center" }
+    corner: { position: "absolute", top: 8, right: 8 }
 });
 
 export default memo(GarmentCard);

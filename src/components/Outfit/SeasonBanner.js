@@ -1,44 +1,68 @@
-import { memo } from "react";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDispatch } from "react-redux";
 
+import { typhoonGaleOf } from "@/advice/tips";
+import IconButton from "@/components/Common/IconButton";
 import Label from "@/components/Common/Label";
-import Touchable from "@/components/Common/Touchable";
-import layout from "@/components/Common/layout";
-import Garment from "@/components/Garment/Garment";
-import { useT } from "@/hooks/useWording";
-import { settingsChanged } from "@/state/settings/slice";
+import useTextScale from "@/hooks/useTextScale";
+import { useWording } from "@/hooks/useWording";
+import { whenText } from "@/i18n/spellWords";
 import { colors } from "@/utils/theme";
 
-const SeasonBanner = ({ season: { id, toggle, items } }) => {
-    const t = useT();
-    const dispatch = useDispatch();
-    const name = t(`season.banner.${id}`);
+import Accessory from "./Accessory";
+
+const WORDS_WIDTH = 110;
+
+const SeasonBanner = ({ day, outfit, banner: { season, ids }, onOpen, onTurnOff }) => {
+    const words = useWording();
+    const minWidth = WORDS_WIDTH * useTextScale();
+    const height = useRef(0);
+    const name = words.t(`season.banner.${season.id}`);
+    const gale = season.id === "typhoon" && typhoonGaleOf(outfit);
     return (
-        <View testID={`season-${id}`} style={[layout.glass, layout.wrap, styles.banner]}>
-            <View style={[layout.row, styles.name]}>
-                <Garment id={items.at(-1)} size={24} />
-                <Label kind="control">{name}</Label>
-            </View>
-            <Touchable
-                aria-label={`${t("season.turnOff")}: ${name}`}
-                onPress={() => dispatch(settingsChanged({ [toggle]: false }))}
-                style={styles.turnOff}
-            >
-                <Label kind="control" style={styles.action}>
-                    {t("season.turnOff")}
+        <View
+            testID={`season-${season.id}`}
+            style={styles.banner}
+            onLayout={({ nativeEvent }) => {
+                height.current = nativeEvent.layout.height;
+            }}
+        >
+            {ids.map((id) => (
+                <Accessory
+                    key={outfit.swappedFrom[id]}
+                    id={id}
+                    original={outfit.swappedFrom[id]}
+                    onOpen={onOpen}
+                />
+            ))}
+            <Label kind="control" style={[styles.words, { minWidth }]}>
+                {name}
+                <Label kind="note">
+                    {ids.length > 0 && ` · ${words.itemsInSentence(ids)}`}
+                    {gale &&
+                        `\n${words.t("season.gale", { when: whenText(words, gale, day) })}`}
                 </Label>
-            </Touchable>
+            </Label>
+            <IconButton
+                testID="season-off"
+                icon="x"
+                size={16}
+                label={`${words.t("season.turnOff")}: ${name}`}
+                onPress={() => onTurnOff(season, height.current)}
+            />
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    banner: { justifyContent: "flex-end", paddingLeft: 14, rowGap: 0 },
-    name: { flexGrow: 1, maxWidth: "100%", paddingVertical: 5 },
-    // Thumb-sized, on a line that is slimmer.
-    turnOff: { marginVertical: -4, paddingHorizontal: 14 },
-    action: { color: colors.sun }
+    banner: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        paddingHorizontal: 2,
+        backgroundColor: colors.season
+    },
+    words: { flex: 1, paddingLeft: 6, paddingVertical: 4 }
 });
 
-export default memo(SeasonBanner);
+export default SeasonBanner;

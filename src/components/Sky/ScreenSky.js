@@ -1,22 +1,26 @@
+import { useSelector } from "react-redux";
+
+import { dayOf } from "@/advice/day";
 import { skyOfDay, skyOfHour } from "@/advice/sky";
 import useOutlook from "@/hooks/useOutlook";
+import { selectWearer } from "@/state/selectors";
 import { addDays } from "@/utils/time";
 
 import Sky from "./Sky";
 import { skyName } from "./skies";
 
-const nameFor = (screen, date, outlook) => {
+const nameFor = (screen, date, outlook, wearer) => {
     if (screen === "forecast") return "dusk";
     if (screen === "onboarding") return "clear";
     if (!outlook) return "plain";
     if (screen === "today") return skyName(skyOfHour(outlook.present));
-    if (screen === "tomorrow")
-        return skyName(skyOfDay(outlook, addDays(outlook.today, 1)));
-    return screen === "day" ? skyName(skyOfDay(outlook, date)) : "plain";
+    const shown = screen === "tomorrow" ? addDays(outlook.today, 1) : date;
+    if (!outlook.hoursOn(shown).length) return "plain";
+    return skyName(skyOfDay(dayOf(outlook, shown, wearer)));
 };
 
 const ScreenSky = ({ screen, date }) => (
-    <Sky name={nameFor(screen, date, useOutlook())} />
+    <Sky name={nameFor(screen, date, useOutlook(), useSelector(selectWearer))} />
 );
 
 export default ScreenSky;

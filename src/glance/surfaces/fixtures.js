@@ -40,9 +40,9 @@ export const CASES = [
         ...FREE_TEXTS,
         medium: [
             ...SUMMARY,
-            "Morning 10° 🧥 Coat",
-            "Afternoon 14° 🧥 Jacket",
-            "Evening 18° 🧶 Cardigan",
+            "Morning feels 10° 🧥 Coat",
+            "Afternoon feels 14° 🧥 Jacket",
+            "Evening feels 18° 🧶 Cardigan",
             "UV 7 High",
             SOURCE
         ]

@@ -1,9 +1,17 @@
 import hourPoint from "./hourPoint";
 
+const RAIN_CODES = [51, 53, 55, 61, 63, 65, 80, 81, 82, 95, 96, 99];
+const FREEZING_CODES = [56, 57, 66, 67];
+const SNOW_CODES = [71, 73, 75, 77, 85, 86];
+
 test.each([
-    [[51, 53, 55, 61, 63, 65, 80, 81, 82, 95, 96, 99], 0, -5, "rain"],
-    [[56, 57, 66, 67], 0, 15, "mix"],
-    [[71, 73, 75, 77, 85, 86], 0, 15, "snow"],
+    [RAIN_CODES, 0, 0.1, "rain"],
+    [RAIN_CODES, 0, 0, "mix"],
+    [[53], 80, -6, "mix"],
+    [FREEZING_CODES, 0, 5, "mix"],
+    [SNOW_CODES, 0, 5, "snow"],
+    [[...FREEZING_CODES, ...SNOW_CODES], 0, 5.1, "rain"],
+    [[73], 80, 19, "rain"],
     [[0, 3, 48, 42, null], 39, 15, "none"],
     [[3, 42, null], 40, 0, "snow"],
     [[3, 42, null], 40, 0.1, "mix"],

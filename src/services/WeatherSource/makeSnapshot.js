@@ -1,4 +1,4 @@
-import { forecastDates, groupByDate, summarizeDay } from "@/advice/days";
+import { forecastDates, groupByDate, summarizeDay } from "@/advice/calendar";
 import { locatePresent } from "@/advice/outlook";
 import ServiceError from "@/services/ServiceError";
 import { dateOf, toLocalTime } from "@/utils/time";

@@ -52,6 +52,7 @@ test("the five days are built from their own hours", () => {
         replyOf({
             48: { temperature_2m: 3, apparent_temperature: 1 },
             62: { temperature_2m: 20, apparent_temperature: 22, uv_index: 6 },
+            71: { temperature_2m: 4 },
             72: { precipitation_probability: 70, weather_code: 71 }
         })
     );

@@ -1,6 +1,6 @@
-import { useLayoutEffect, useRef, useState } from "react";
+import { useEffect } from "react";
 
-// A mouse wheel turns only one way. At either end of the strip it scrolls the page again.
+// At either end of the strip, the wheel scrolls the page again.
 const followWheel = (event) => {
     const strip = event.currentTarget;
     if (event.ctrlKey || Math.abs(event.deltaX) > Math.abs(event.deltaY)) return;
@@ -9,14 +9,11 @@ const followWheel = (event) => {
     if (strip.scrollLeft !== before) event.preventDefault();
 };
 
-export default function useSidewaysScroll(x) {
-    const ref = useRef(null);
-    const [opening] = useState(x);
-    useLayoutEffect(() => {
+/** Lets a mouse wheel, which turns only one way, scroll a horizontal ScrollView. */
+export default function useSidewaysWheel(ref) {
+    useEffect(() => {
         const strip = ref.current.getScrollableNode();
-        if (opening) strip.scrollLeft = opening;
         strip.addEventListener("wheel", followWheel, { passive: false });
         return () => strip.removeEventListener("wheel", followWheel);
-    }, [opening]);
-    return { ref };
+    }, [ref]);
 }

@@ -1,0 +1,2 @@
+/** Only a browser has a mouse wheel. */
+export default function useSidewaysWheel() {}
