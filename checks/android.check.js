@@ -71,6 +71,16 @@ test("has two widgets, redrawn every 30 minutes", () => {
     }
 });
 
+test.each(["small", "medium"])(
+    "the widget picker has a picture of the %s one",
+    (size) => {
+        expect(read(`res/xml/widgetprovider_${size}.xml`)).toContain(
+            `previewImage="@drawable/${size}_preview"`
+        );
+        expect(read(`res/drawable/${size}_preview.png`).slice(1, 4)).toBe("PNG");
+    }
+);
+
 test.each(LANGUAGE_CODES)("the widget gallery is worded in %s", (language) => {
     const names = application.receiver.flatMap(({ $ }) => {
         const name = $["android:label"].replace("@string/", "");

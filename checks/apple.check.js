@@ -74,6 +74,16 @@ test.each([APP, WIDGET, WATCH, COMPLICATIONS])(
     }
 );
 
+test("starts React Native from a scene, without which Xcode 27's build stops at launch", () => {
+    const manifest = plistOf(APP, "INFOPLIST_FILE").UIApplicationSceneManifest;
+    expect(manifest?.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+        expect.objectContaining({ UISceneDelegateClassName: "EXExpoAppSceneDelegate" })
+    ]);
+    const delegate = folder.read("ios", APP, "AppDelegate.swift");
+    expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(delegate).not.toContain("startReactNative");
+});
+
 test("asks only for approximate location while in use", () => {
     const info = plistOf(APP, "INFOPLIST_FILE");
     expect(Object.keys(info).filter((key) => key.endsWith("UsageDescription"))).toEqual([

@@ -1,20 +1,13 @@
-// Redraws the PNGs in assets/ from the app's own coat: node scripts/drawIcons.mjs
+// Redraws the icons and the widgets' previews: node scripts/drawIcons.mjs
 import { chromium } from "@playwright/test";
-import { existsSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
-const ROOT = fileURLToPath(new URL("..", import.meta.url));
-const BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
-const SUN_COLOUR = "#ffd166";
+import { launchOptions } from "../e2e/support/chromium.mjs";
+import widgetPreviews from "./widgetPreviews.mjs";
 
-const findChromium = () => {
-    const found = process.env.PATH.split(path.delimiter)
-        .flatMap((folder) => BROWSER_NAMES.map((name) => path.join(folder, name)))
-        .find((file) => existsSync(file));
-    if (!found) throw new Error(`None of ${BROWSER_NAMES.join(", ")} is on PATH.`);
-    return found;
-};
+const ROOT = fileURLToPath(new URL("..", import.meta.url));
+const SUN_COLOUR = "#ffd166";
 
 // Node cannot follow the app's imports, which name no extension, so the page loads them.
 const loadDrawings = async (page) => {
@@ -77,35 +70,44 @@ const describeIcons = (coat) => {
     // Launchers may crop all but a central circle, 66 parts in 108 across.
     const safeZone = 0.44;
     return [
-        { name: "icon", size: 1024, art: sky() + scaled(0.7, coloured), opaque: true },
-        { name: "adaptive-icon", size: 1024, art: scaled(safeZone, coloured) },
-        { name: "monochrome-icon", size: 1024, art: scaled(safeZone, white) },
-        { name: "splash", size: 640, art: scaled(0.84, coloured) },
-        { name: "notification-icon", size: 96, art: stencil(coat) },
         {
-            name: "favicon",
+            file: "assets/icon",
+            size: 1024,
+            art: sky() + scaled(0.7, coloured),
+            opaque: true
+        },
+        { file: "assets/adaptive-icon", size: 1024, art: scaled(safeZone, coloured) },
+        { file: "assets/monochrome-icon", size: 1024, art: scaled(safeZone, white) },
+        { file: "assets/splash", size: 640, art: scaled(0.84, coloured) },
+        { file: "assets/notification-icon", size: 96, art: stencil(coat) },
+        {
+            file: "assets/favicon",
             size: 48,
             art: `<rect width="64" height="64" rx="14" fill="#1c5fae"/>${scaled(0.82, coloured)}`
-        }
+        },
+        { file: "public/icon-192", size: 192, art: sky() + scaled(0.7, coloured) },
+        // An installed web app's icon may be cropped to a circle four fifths across.
+        { file: "public/icon-512", size: 512, art: sky() + scaled(0.57, coloured) }
     ];
 };
 
-const saveIcon = async (page, { name, size, art, opaque = false }) => {
-    await page.setViewportSize({ width: size, height: size });
+const saveIcon = async (page, { file, size, aspect = 1, art, opaque = false }) => {
+    await page.setViewportSize({ width: size * aspect, height: size });
     await page.setContent(`
-        <svg viewBox="0 0 64 64" style="position: fixed; inset: 0"
+        <svg viewBox="0 0 ${64 * aspect} 64" style="position: fixed; inset: 0"
             stroke-linecap="round" stroke-linejoin="round">${art}</svg>`);
     await page.screenshot({
-        path: path.join(ROOT, "assets", `${name}.png`),
+        path: path.join(ROOT, `${file}.png`),
         omitBackground: !opaque
     });
 };
 
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(launchOptions());
 try {
     const page = await browser.newPage();
     const { coat } = await loadDrawings(page);
-    for (const icon of describeIcons(coat)) await saveIcon(page, icon);
+    for (const icon of [...describeIcons(coat), ...widgetPreviews])
+        await saveIcon(page, icon);
 } finally {
     await browser.close();
 }
