@@ -7,6 +7,8 @@
             content="width=device-width, initial-scale=1, viewport-fit=cover"
         />
         <title>%WEB_TITLE%</title>
+        <link rel="manifest" href="/manifest.json" />
+        <link rel="apple-touch-icon" href="/icon-192.png" />
         <script>
             // The browser loads its locale data on first use: let that overlap the download.
             new Intl.DateTimeFormat();

@@ -14,12 +14,13 @@ const isAboutSpoiledRequest = (message, provider) =>
 /** Each test has a server, a provider and a clock of its own. */
 export const test = base.extend({
     build: ["provider", { option: true }],
+    folder: ({ build }, provide) => provide(BUILDS[build].folder),
 
     // The context needs its address before the page, and so the clock, can exist.
-    server: async ({ build }, provide) => {
+    server: async ({ folder }, provide) => {
         const routes = {};
-        const server = await serveFolder(BUILDS[build].folder, { routes });
-        await provide({ url: server.url, routes });
+        const server = await serveFolder(folder, { routes });
+        await provide({ ...server, routes });
         await server.close();
     },
     baseURL: ({ server }, provide) => provide(server.url),

@@ -3,7 +3,6 @@ import { createHash } from "node:crypto";
 import { once } from "node:events";
 import { mkdir } from "node:fs/promises";
 import { createServer } from "node:http";
-import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { promisify } from "node:util";
@@ -22,12 +21,18 @@ const cacheFor = async (build) => {
     return folder;
 };
 
-/** Exports the Expo project in `project` to `folder`, with no settings but `env`. */
-export async function exportWeb({ project, folder, env = {} }) {
+/**
+ * Exports the Expo project in `project` to `folder`, with no settings but `env`.
+ * `command` is the Node script that does it, and its arguments.
+ */
+export async function exportWeb({
+    project,
+    folder,
+    env = {},
+    command = ["scripts/buildWeb.mjs"]
+}) {
     const [cwd, output] = [resolve(project), resolve(folder)];
-    const expo = createRequire(join(cwd, "package.json")).resolve("expo/bin/cli");
-    const args = [expo, "export", "--platform", "web", "--output-dir", output];
-    await promisify(execFile)(process.execPath, args, {
+    await promisify(execFile)(process.execPath, [...command, "--output-dir", output], {
         cwd,
         env: {
             ...inheritedEnv(),
@@ -57,6 +62,7 @@ export async function serveFolder(folder, { port = 0, routes = {} } = {}) {
     return {
         url: `http://127.0.0.1:${server.address().port}`,
         close: async () => {
+            if (!server.listening) return;
             server.close().closeAllConnections();
             await once(server, "close");
         }

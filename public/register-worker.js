@@ -1,0 +1,16 @@
+// Only `npm run web:build` links this in, so the development server is never cached.
+
+async function updateWorker() {
+    if (document.hidden || !navigator.onLine) return;
+    try {
+        // Browsers offer a worker only over HTTPS, or on localhost.
+        const registration = await navigator.serviceWorker?.register("/sw.js");
+        await registration?.update();
+    } catch (error) {
+        console.warn("Failed while updating the offline copy:", error);
+    }
+}
+
+addEventListener("load", updateWorker);
+// An installed app is resumed far more often than it is launched.
+document.addEventListener("visibilitychange", updateWorker);
