@@ -30,3 +30,14 @@ test("a screen reader hears a row whole", async ({ app, provider }) => {
             "Jacket, long sleeves, jeans, umbrella"
     );
 });
+
+test("a row with no hours is heard as its day and No forecast", async ({
+    app,
+    provider
+}) => {
+    provider.weather = (_, day) => day === 2 && { temp: null };
+    await app.open("/forecast");
+    await expect(app.get("day-row").nth(2)).toHaveAccessibleName(
+        "Saturday 14 Nov No forecast"
+    );
+});

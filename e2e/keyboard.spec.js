@@ -1,4 +1,4 @@
-import { COAT, JACKET } from "./support/app";
+import { JACKET } from "./support/app";
 import { expect, test } from "./support/test";
 
 const MAX_TABS = 60;
@@ -32,14 +32,13 @@ test("onboarding and the weather screens work by keyboard alone", async ({
     await use(get("notify"), "Space");
     await expect(get("notify")).toBeChecked();
     await use(get("next"));
-    await app.expectOutfit(COAT);
+    await app.expectOutfit(["coat", "longSleeve", "jeans"]);
 
     await use(get("period-afternoon"), "Space");
     await app.expectOutfit(JACKET);
     await use(get("hour").nth(1));
-    await app.expectText("10:00: feels like 14°");
-    await use(app.button("Back to now"));
-    await expect(get("period-now")).toHaveAttribute("aria-selected", "true");
+    await use(app.button("10:00, Back to all day"));
+    await expect(get("period-day")).toHaveAttribute("aria-selected", "true");
     await use(page.getByRole("button", { name: "Refresh" }));
     await use(app.button("Dismiss"));
     await expect(get("toast")).toBeHidden();

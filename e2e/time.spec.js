@@ -52,7 +52,7 @@ test("left on Tomorrow at 21:00, it resumes on Today at 07:00", async ({
     await whileAway(page, () => clock.set("2026-11-10T07:00+09:00"));
     await app.expectRoute("/today");
     await app.expectText("Tue 10 Nov");
-    await expect(app.get("period-now")).toHaveAttribute("aria-selected", "true");
+    await expect(app.get("period-day")).toHaveAttribute("aria-selected", "true");
     await expect(app.get("updated")).toHaveText("Updated 07:00");
 });
 

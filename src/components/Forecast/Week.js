@@ -19,7 +19,7 @@ import DayRow from "./DayRow";
 
 const DIGIT_WIDTH = 8.4;
 // Past this many letters, large type would push the fifth row off the screen.
-const LONG_SUMMARY = 150;
+const LONG_SUMMARY = 125;
 
 const Week = ({ outlook }) => {
     const words = useWording();
