@@ -11,11 +11,15 @@ const RULES = axe
     .map(({ ruleId }) => ruleId)
     .filter((id) => id !== "color-contrast-enhanced");
 
+// react-native-web's Modal has an empty element at each end that hands the focus straight on.
+const FOCUS_TRAP_ENDS = "[role=presentation][tabindex='0']:empty";
+
 export const axeFaults = async (page) => {
     if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
     const { violations } = await page.evaluate(
-        (runOnly) => window.axe.run({ runOnly, resultTypes: ["violations"] }),
-        RULES
+        ([exclude, runOnly]) =>
+            window.axe.run({ exclude }, { runOnly, resultTypes: ["violations"] }),
+        [FOCUS_TRAP_ENDS, RULES]
     );
     return violations.map(
         ({ id, nodes }) => `${id}, ${nodes.length} times, first at ${nodes[0].html}`
