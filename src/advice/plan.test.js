@@ -129,7 +129,7 @@ test.each([
 test.each([
     [
         [feels(3, 3, -5), feels(14, 14, 19), feels(21, 21, 10)],
-        "Feels coldest at 21:00 (10°) and warmest at 14:00 (19°)."
+        "Coldest at 21:00 (feels 10°), warmest at 14:00 (19°)."
     ],
     [[], "Feels like 15° throughout."]
 ])("with no step, %j is one line", (spans, line) => {

@@ -21,7 +21,7 @@ const DayPage = ({ outlook, date, choice, onChoose, onBack }) => {
     const today = outlook?.today;
     const followsNow = !isDetail && date === today;
     const advice = useDayAdvice(outlook, date, followsNow, choice);
-    const { choose, scrolling, adviceStyle, onAdviceLayout } = useSteadyLayout(
+    const { choose, page, adviceStyle, onAdviceLayout } = useSteadyLayout(
         choice,
         onChoose
     );
@@ -31,11 +31,11 @@ const DayPage = ({ outlook, date, choice, onChoose, onBack }) => {
     );
     // The outfit is what people came for: the rest follows a frame later.
     const hasPainted = useAfterPaint();
-    if (!advice) return <WeatherPage onBack={onBack} {...scrolling} />;
+    if (!advice) return <WeatherPage onBack={onBack} ref={page} />;
 
     const { day, first, hours, tab, hour, shown } = advice;
     return (
-        <WeatherPage aside={name} onBack={onBack} {...scrolling}>
+        <WeatherPage aside={name} onBack={onBack} ref={page}>
             <DayHeader day={day} followsNow={followsNow} />
             {!isDetail && <PeriodTabs day={day} chosen={tab} onChoose={choose} />}
             <View style={[layout.stack, adviceStyle]} onLayout={onAdviceLayout}>

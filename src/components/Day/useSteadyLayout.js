@@ -8,20 +8,20 @@ import { useCallback, useRef } from "react";
  */
 export default function useSteadyLayout(choice, onChoose) {
     const page = useRef(null);
-    const offset = useRef(0);
     const box = useRef({ y: 0, height: 0 });
     const isOutfitLast = useRef(false);
 
     const choose = useCallback(
         (next) => {
             const { y, height } = box.current;
+            const offset = page.current.getNativeScrollRef()?.scrollTop ?? 0;
             isOutfitLast.current =
-                Boolean(next.at) && (isOutfitLast.current || offset.current > y);
+                Boolean(next.at) && (isOutfitLast.current || offset > y);
             // At the top of the page, nothing below the tabs can move them.
-            const isHeld = Boolean(next.at) || offset.current > 0;
+            const isHeld = Boolean(next.at) || offset > 0;
             const held = {
                 height,
-                offset: offset.current,
+                offset,
                 isOutfitLast: isOutfitLast.current
             };
             onChoose(isHeld ? { ...next, held } : next);
@@ -32,13 +32,7 @@ export default function useSteadyLayout(choice, onChoose) {
     const { at, held } = choice;
     return {
         choose,
-        scrolling: {
-            ref: page,
-            scrollEventThrottle: 16,
-            onScroll: ({ nativeEvent }) => {
-                offset.current = nativeEvent.contentOffset.y;
-            }
-        },
+        page,
         adviceStyle: held && {
             minHeight: held.height,
             flexDirection: held.isOutfitLast ? "column-reverse" : "column"

@@ -35,7 +35,11 @@ const AccessoriesCard = ({ day, outfit, onOpen }) => {
             style={[layout.glass, styles.card]}
         >
             {rows.map(({ ids, text }, index) => (
-                <View key={index} testID="reason" style={styles.row}>
+                <View
+                    key={index}
+                    testID="reason"
+                    style={[styles.row, index === 0 && styles.first]}
+                >
                     {ids.map((id) => (
                         <Accessory
                             key={outfit.swappedFrom[id]}
@@ -75,8 +79,10 @@ const styles = StyleSheet.create({
         alignItems: "center",
         columnGap: 7,
         paddingLeft: 9,
-        paddingRight: 12
+        paddingRight: 12,
+        paddingBottom: 3
     },
+    first: { paddingTop: 4 },
     reason: { flex: 1, paddingVertical: 4, textAlign: "right" },
     none: { padding: 14, textAlign: "center" }
 });

@@ -29,7 +29,14 @@ const Accessory = ({ id, original, isNamed, onOpen }) => {
 };
 
 const styles = StyleSheet.create({
-    accessory: { flexDirection: "row", alignItems: "center", gap: 3, maxWidth: "100%" },
+    // Thumb-sized, on a line that is slimmer.
+    accessory: {
+        marginVertical: -3,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 3,
+        maxWidth: "100%"
+    },
     name: {
         textDecorationLine: "underline",
         textDecorationStyle: "dotted",

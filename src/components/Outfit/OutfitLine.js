@@ -4,14 +4,17 @@ import { itemsOf } from "@/advice/wardrobe";
 import Fact from "@/components/Common/Fact";
 import Label from "@/components/Common/Label";
 import Garment from "@/components/Garment/Garment";
+import useColumnWidth from "@/hooks/useColumnWidth";
+import { sizes } from "@/utils/theme";
 
 const WORDS_WIDTH = 92;
-const DRAWINGS_WIDTH = 238;
+const MARGINS = 2 * (sizes.gutter + 12);
 
 /** Draws every item of an outfit, and words those `named`. A screen reader gets them all. */
 const OutfitLine = ({ outfit, named, words, textScale, hasTestIds = false }) => {
     const ids = itemsOf(outfit);
-    const size = Math.min(36, Math.floor(DRAWINGS_WIDTH / ids.length));
+    const room = useColumnWidth() - MARGINS - WORDS_WIDTH;
+    const size = Math.max(24, Math.min(36, Math.floor(room / ids.length)));
     return (
         <Fact label={words.items(ids)} style={styles.outfit}>
             {ids.map((id) => (

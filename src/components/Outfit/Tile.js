@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
         flex: 1,
         alignItems: "center",
         gap: 1,
-        paddingHorizontal: 2,
+        paddingHorizontal: 4,
         paddingVertical: 7
     },
     raised: { boxShadow: `inset 0 0 0 1px ${colors.track}` },
