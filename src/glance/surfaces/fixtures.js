@@ -12,7 +12,8 @@ export const snapshot = snapshotOf(NOW, weather);
 const timelineOf = (own, options) =>
     buildTimeline(sceneOf(own, options), Date.parse(NOW));
 
-const SUMMARY = ["☀️ 10°", "🧥 Coat"];
+export const PLACE = "Seoul";
+const SUMMARY = [PLACE, "☀️ 10°", "🧥 Coat"];
 const PREMIUM_LINE = "Morning, afternoon and evening come with Premium";
 const SOURCE = "Weather data by Open-Meteo.com";
 const OPEN_APP = "Open the app for today's outfit";
@@ -20,18 +21,18 @@ const OPEN_APP = "Open the app for today's outfit";
 const FREE_TEXTS = {
     small: [...SUMMARY, SOURCE],
     medium: [...SUMMARY, PREMIUM_LINE, SOURCE],
-    inline: ["🧥 10° Coat"],
-    circular: ["🧥", "10°"]
+    inline: ["🧥 10° Coat · Seoul"],
+    circular: ["🧥", "10°", PLACE]
 };
 
 const markedTexts = (mark, ...smallPrint) => ({
     small: [...SUMMARY, mark, ...smallPrint],
     medium: [...SUMMARY, mark, PREMIUM_LINE, ...smallPrint],
-    inline: [`🧥 10° ${mark}`],
+    inline: [`🧥 10° ${mark} · Seoul`],
     circular: ["🧥", "10°", mark]
 });
 
-/** A timeline each, and the texts that each size of widget draws from it at `NOW`. */
+/** A timeline each, and the texts that each size of iOS widget draws from it at `NOW`. */
 export const CASES = [
     { name: "a free user", entries: timelineOf(snapshot), ...FREE_TEXTS },
     {

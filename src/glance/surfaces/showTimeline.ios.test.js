@@ -77,7 +77,8 @@ test.each(CASES)(
 );
 
 test("the watch's timeline stays under 32 KB, since iOS refuses a large one", async () => {
-    await showTimeline(entries);
+    const place = "👨‍👩‍👧‍👦".repeat(40);
+    await showTimeline(entries.map((entry) => ({ ...entry, place })));
     expect(Buffer.byteLength(sentToWatch().timeline)).toBeLessThan(32 * 1024);
 });
 
@@ -89,6 +90,12 @@ test("the watch gets a timeline though its session starts only when first used",
     });
     await showTimeline(entries);
     expect(mockWatch.updateApplicationContext).toHaveBeenCalledTimes(1);
+});
+
+test("the widget and the watch are told their place", async () => {
+    await showTimeline(entries);
+    expect(mockWidget.updateTimeline.mock.lastCall[0][0].props.place).toBe("Seoul");
+    expect(JSON.parse(sentToWatch().timeline)[0].place).toBe("Seoul");
 });
 
 test("without a watch, only the widget is updated", async () => {

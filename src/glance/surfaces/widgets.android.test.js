@@ -7,7 +7,7 @@ import { selectScene } from "@/state/scene";
 import { sceneOf } from "@test/weather";
 
 import { expo as app } from "../../../app.json";
-import { CASES, NOW, nodesOf, snapshot, textsOf } from "./fixtures";
+import { CASES, NOW, PLACE, nodesOf, snapshot, textsOf } from "./fixtures";
 import showTimeline from "./showTimeline";
 
 jest.mock("expo", () => ({
@@ -39,6 +39,7 @@ const drawn = (name) =>
     drawWidgetById.mock.calls.findLast(([, own]) => own === name)[0].light;
 const setClock = (time) => jest.spyOn(Date, "now").mockReturnValue(Date.parse(time));
 const [free, subscriber] = CASES;
+const unnamed = (texts) => texts.filter((text) => text !== PLACE);
 
 beforeEach(() => {
     jest.clearAllMocks();
@@ -48,8 +49,8 @@ beforeEach(() => {
 
 test.each(CASES)("both sizes render for $name, and open Today", async (each) => {
     await showTimeline(each.entries);
-    expect(textsOf(drawn("Small"))).toEqual(each.small);
-    expect(textsOf(drawn("Medium"))).toEqual(each.medium);
+    expect(textsOf(drawn("Small"))).toEqual(unnamed(each.small));
+    expect(textsOf(drawn("Medium"))).toEqual(unnamed(each.medium));
     expect(drawn("Small").props).toMatchObject({
         clickAction: "OPEN_URI",
         clickActionData: { uri: "weather-outfit://today" }
@@ -60,8 +61,13 @@ test.each(CASES)("no text is left in Android's black, for $name", async (each) =
     await showTimeline(each.entries);
     const texts = nodesOf(drawn("Medium")).filter(({ props }) => props.text);
     expect(texts.map(({ props }) => props.color)).toEqual(
-        each.medium.map(() => expect.stringMatching(/^#/))
+        unnamed(each.medium).map(() => expect.stringMatching(/^#/))
     );
+});
+
+test("other apps can read a widget, so it never names the place", async () => {
+    await showTimeline(subscriber.entries);
+    expect(JSON.stringify(["Small", "Medium"].map(drawn))).not.toContain(PLACE);
 });
 
 test("a screen reader hears what the picture shows", async () => {

@@ -35,7 +35,11 @@ const widgetLayout = (entry, environment) => {
     const family = environment.widgetFamily;
     const colors = entry.colors;
     const link = widgetURL(entry.link);
-    const spoken = [accessibilityElement("ignore"), accessibilityLabel(entry.label)];
+    const withPlace = (words) => (entry.place ? words + " · " + entry.place : words);
+    const spoken = [
+        accessibilityElement("ignore"),
+        accessibilityLabel(withPlace(entry.label))
+    ];
     const text = (words, size, lines, color) =>
         words && (
             <Text
@@ -51,7 +55,7 @@ const widgetLayout = (entry, environment) => {
 
     const onLockScreen = spoken.concat(link, containerBackground("clear", "widget"));
     if (family === "accessoryInline") {
-        return <Text modifiers={onLockScreen}>{entry.line}</Text>;
+        return <Text modifiers={onLockScreen}>{withPlace(entry.line)}</Text>;
     }
     if (family === "accessoryCircular") {
         return (
@@ -62,7 +66,7 @@ const widgetLayout = (entry, environment) => {
                 {text(entry.message && entry.line, 12, 2)}
                 {text(entry.emoji, 16, 1)}
                 {text(entry.temperature, 16, 1)}
-                {text(entry.mark, 8, 2)}
+                {text(entry.mark, 8, 2) || text(entry.place, 8, 1)}
             </VStack>
         );
     }
@@ -70,6 +74,7 @@ const widgetLayout = (entry, environment) => {
     const summary = (
         <VStack alignment="leading" spacing={2} modifiers={spoken}>
             {text(entry.message, 15, 4)}
+            {text(entry.place, 12, 1, colors.muted)}
             {text(entry.item && entry.sky + " " + entry.temperature, 32, 1)}
             {text(entry.item && entry.emoji + " " + entry.item, 16, 2)}
             {text(entry.mark, 11, 2, colors.sun)}
