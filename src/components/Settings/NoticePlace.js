@@ -1,12 +1,18 @@
+import { useState } from "react";
 import { useSelector } from "react-redux";
 
 import Choice from "@/components/Common/Choice";
+import Icon from "@/components/Common/Icon";
 import Label from "@/components/Common/Label";
+import Row from "@/components/Common/Row";
 import { areaOfSaved } from "@/components/Locations/tellApart";
 import useSetting from "@/hooks/useSetting";
 import { useWording } from "@/hooks/useWording";
 import { CURRENT } from "@/state/places/slice";
 import { selectFixedKey } from "@/state/selectors";
+
+// More choices than this wait behind a row, so as not to bury the settings below.
+const MAX_SHOWN = 7;
 
 const selectHasCurrent = ({ device, weather }) =>
     device.locationPermission === "granted" || Boolean(weather.snapshots[CURRENT]);
@@ -18,6 +24,7 @@ const NoticePlace = () => {
     const hasCurrent = useSelector(selectHasCurrent);
     const fixedKey = useSelector(selectFixedKey);
     const [, setFixedKey] = useSetting("noticePlaceId");
+    const [isOpen, setIsOpen] = useState(false);
 
     const choices = [
         { value: null, title: t("noticePlace.active") },
@@ -28,15 +35,32 @@ const NoticePlace = () => {
         }))
     ];
     if (choices.length === 1) return null;
+    const isLong = choices.length > MAX_SHOWN;
     return (
         <>
-            <Label kind="note">{t("noticePlace.title")}</Label>
-            <Choice
-                label={t("noticePlace.title")}
-                options={choices.map((choice) => ({ ...choice, testID: "notice-place" }))}
-                chosen={fixedKey}
-                onChoose={setFixedKey}
-            />
+            {isLong ? (
+                <Row
+                    title={t("noticePlace.title")}
+                    detail={choices.find(({ value }) => value === fixedKey)?.title}
+                    aria-expanded={isOpen}
+                    onPress={() => setIsOpen(!isOpen)}
+                >
+                    <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} />
+                </Row>
+            ) : (
+                <Label kind="note">{t("noticePlace.title")}</Label>
+            )}
+            {(isOpen || !isLong) && (
+                <Choice
+                    label={t("noticePlace.title")}
+                    options={choices.map((choice) => ({
+                        ...choice,
+                        testID: "notice-place"
+                    }))}
+                    chosen={fixedKey}
+                    onChoose={setFixedKey}
+                />
+            )}
         </>
     );
 };

@@ -35,7 +35,7 @@ const PlaceBar = ({ aside, onBack }) => {
                     <Touchable
                         accessibilityHint={t("weather.changePlace")}
                         onPress={() => router.push("/locations")}
-                        style={styles.place}
+                        style={[styles.place, styles.target]}
                     >
                         {isCurrent ? (
                             <CurrentTitle />
@@ -56,6 +56,7 @@ const PlaceBar = ({ aside, onBack }) => {
 const styles = StyleSheet.create({
     // The foot of the thumb-sized targets lies over what follows.
     bar: { flexWrap: "wrap", rowGap: 0, marginBottom: -14, zIndex: 1 },
+    target: { paddingVertical: 6 },
     aside: { flexShrink: 1, paddingVertical: 8 },
     // A browser would keep a name with no spaces on one line.
     name: { minWidth: 0 },

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { isStale } from "@/advice/outlook";
@@ -36,17 +36,16 @@ const Updated = ({ style }) => {
             onPress={() => dispatch(refreshNow())}
             style={[style, styles.line]}
         >
-            <Label kind="fine" style={styles.text}>
+            <View style={styles.texts}>
                 {isOld && (
                     <Label kind="small" testID="stale" style={styles.stale}>
                         {t("weather.stale")}
                     </Label>
                 )}
-                {isOld && " · "}
-                <Label kind="fine" testID="updated">
+                <Label kind="fine" testID="updated" style={styles.time}>
                     {updated}
                 </Label>
-            </Label>
+            </View>
             <Icon
                 name={isRefreshing ? "loader" : "refresh-cw"}
                 size={11}
@@ -58,7 +57,15 @@ const Updated = ({ style }) => {
 
 const styles = StyleSheet.create({
     line: { flexDirection: "row", alignItems: "center", gap: 5 },
-    text: { textAlign: "right" },
+    texts: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        flexShrink: 1,
+        alignItems: "baseline",
+        justifyContent: "flex-end",
+        columnGap: 6
+    },
+    time: { textAlign: "right" },
     stale: { color: colors.sun }
 });
 

@@ -2,16 +2,21 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import useIsCramped from "@/hooks/useIsCramped";
+import useTextScale from "@/hooks/useTextScale";
 import { sizes } from "@/utils/theme";
 
 import SourceCredit from "./SourceCredit";
 import Updated from "./Updated";
 
+// Short of room, the credit wraps first, down to the width of the provider's name.
+const CREDIT_WIDTH = 96;
+
 const WeatherFooter = () => {
     const isCramped = useIsCramped();
+    const minWidth = CREDIT_WIDTH * useTextScale();
     return (
         <View style={[styles.line, isCramped && styles.wrapped]}>
-            <SourceCredit style={[styles.target, !isCramped && styles.credit]} />
+            <SourceCredit style={[styles.target, styles.credit, { minWidth }]} />
             <Updated style={styles.target} />
         </View>
     );
@@ -37,7 +42,7 @@ const styles = StyleSheet.create({
         paddingTop: REACH + 3,
         justifyContent: "center"
     },
-    credit: { flexShrink: 0, maxWidth: "52%" }
+    credit: { flexShrink: 10000 }
 });
 
 export default memo(WeatherFooter);
