@@ -122,6 +122,7 @@ test("a name is trimmed, and must have 1 to 40 characters", async ({ app }) => {
 test("adding a saved place again selects it", async ({ app }) => {
     await app.addCity("Busan");
     await app.addCity("Seoul");
+    await expect(app.get("toast")).toContainText("Already saved as Seoul");
     await expect(app.get("place-row")).toHaveCount(2);
     await app.button("Back").click();
     await expect(app.get("place-name")).toHaveText("Seoul");

@@ -11,6 +11,22 @@ export const middleOf = async (control) => {
     return { x: x + width / 2, y: y + height / 2 };
 };
 
+/**
+ * Scrolls to `control`, and gives the first of `aims`, each `[right, down]` in percent of
+ * it, where a finger would meet it. There is none if something covers it.
+ */
+export const spotOn = (control, aims) =>
+    control.evaluate((node, percentages) => {
+        node.scrollIntoView({ block: "nearest" });
+        const { left, top, width, height } = node.getBoundingClientRect();
+        return percentages
+            .map(([right, down]) => ({
+                x: Math.round(left + (width * right) / 100),
+                y: Math.round(top + (height * down) / 100)
+            }))
+            .find(({ x, y }) => node.contains(document.elementFromPoint(x, y)));
+    }, aims);
+
 /** A finger comes down on a spot, and again after each of `gaps`, whatever is there by then. */
 export const tapSpot = async (page, { x, y }, gaps = []) => {
     const session = await page.context().newCDPSession(page);

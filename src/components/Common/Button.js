@@ -5,12 +5,12 @@ import { colors } from "@/utils/theme";
 import Label from "./Label";
 import Touchable from "./Touchable";
 
-const Button = ({ title, isQuiet = false, disabled, ...props }) => {
+const Button = ({ title, isQuiet = false, disabled, style, ...props }) => {
     const isSolid = !isQuiet && !disabled;
     return (
         <Touchable
             disabled={disabled}
-            style={[styles.button, isSolid && styles.solid]}
+            style={[styles.button, isSolid && styles.solid, style]}
             {...props}
         >
             <Label kind="strong" style={[styles.title, isSolid && styles.ink]}>

@@ -19,7 +19,7 @@ const Choice = ({ label, options, chosen, onChoose, minWidth = sizes.touch }) =>
                     styles.pill,
                     { minWidth },
                     value === chosen && styles.chosen,
-                    props.disabled && styles.disabled
+                    props.disabled && layout.faded
                 ]}
                 {...props}
             >
@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.glass
     },
     chosen: { backgroundColor: colors.text },
-    disabled: { opacity: 0.4 },
     ink: { color: colors.ink }
 });
 

@@ -13,7 +13,9 @@ export default function holdSpot({ x, y, reach, duration }, onEnd) {
         cursor: "pointer",
         touchAction: "manipulation"
     });
-    cover.onmousedown = (event) => event.preventDefault();
+    // A touch that began on the cover must not turn into a click after it has gone.
+    for (const type of ["mousedown", "touchend"])
+        cover.addEventListener(type, (event) => event.preventDefault());
     document.body.append(cover);
     // Unlike a timer, an animation starts with the frame that shows what the tap did.
     cover.animate(null, duration).onfinish = () => {

@@ -12,6 +12,7 @@ export default StyleSheet.create({
     wrap: { ...row, flexWrap: "wrap" },
     stack: { gap: sizes.gap },
     centred: { textAlign: "center" },
+    faded: { opacity: 0.4 },
     glass: { backgroundColor: colors.glass, borderRadius: sizes.radius },
     padded: { paddingHorizontal: 14, paddingVertical: 10 },
     column: { width: "100%", maxWidth: sizes.column, alignSelf: "center" },

@@ -35,7 +35,7 @@ const LanguageStep = () => {
                 <Label style={layout.centred}>Weather Based Outfit</Label>
             </View>
             <Section title={t("onboarding.language")}>
-                <LanguageChoice minWidth="48%" />
+                <LanguageChoice minWidth="48.5%" />
             </Section>
         </>
     );

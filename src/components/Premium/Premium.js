@@ -49,6 +49,7 @@ const Premium = () => {
                         key={id}
                         testID="buy"
                         disabled={isPremium}
+                        style={isPremium && layout.faded}
                         title={t("premium.buy", { duration: t(`premium.product.${id}`) })}
                         onPress={() => !isBusy && run(buy(id, outcome))}
                     />

@@ -34,7 +34,11 @@ const TimePicker = ({ time, onChange }) => {
     };
 
     return (
-        <View ref={ref} style={[layout.glass, layout.padded, layout.stack]}>
+        <View
+            ref={ref}
+            testID="time-picker"
+            style={[layout.glass, layout.padded, layout.stack]}
+        >
             <Label kind="note">{t("settings.hour")}</Label>
             <Choice
                 label={t("settings.hour")}
