@@ -11,6 +11,7 @@ import { checkLocationPermission } from "@/state/device/thunks";
 import { addPlace, choosePlace } from "@/state/places/thunks";
 import { selectActiveKey } from "@/state/selectors";
 import { toastShown } from "@/state/toast";
+import isolated from "@/utils/isolated";
 import { goBack } from "@/utils/links";
 
 import AllowLocationRow from "./AllowLocationRow";
@@ -36,7 +37,7 @@ const Locations = () => {
     const add = (result) => {
         const pick = dispatch(addPlace(result));
         if (!pick) return false;
-        const values = { name: pick.place.name };
+        const values = { name: isolated(pick.place.name) };
         if (pick.isNew)
             AccessibilityInfo.announceForAccessibility(t("places.added", values));
         else dispatch(toastShown({ key: "places.alreadySaved", values }));

@@ -7,6 +7,7 @@ import Row from "@/components/Common/Row";
 import layout from "@/components/Common/layout";
 import useReveal from "@/components/Common/useReveal";
 import { useT } from "@/hooks/useWording";
+import isolated from "@/utils/isolated";
 import { colors } from "@/utils/theme";
 
 import DeletePlace from "./DeletePlace";
@@ -20,7 +21,8 @@ const PlaceRow = ({ place, area, isActive, pick, onChoose }) => {
     const [ref, reveal] = useReveal();
     const [form, setForm] = useState(null);
     const Form = FORMS[form];
-    const name = area ? t("places.nameWithArea", { name: place.name, area }) : place.name;
+    const ownName = isolated(place.name);
+    const name = area ? t("places.nameWithArea", { name: ownName, area }) : ownName;
 
     useEffect(() => {
         if (pick) reveal();

@@ -119,3 +119,12 @@ test("so does a name from the provider", async () => {
     await search("Hausen");
     expect(textOf("place-result")).toBe("HausenBavaria, Germany");
 });
+
+test("a right-to-left name is set apart, so that the figures after it keep their order", async () => {
+    const apart = "\u2068حيفا\u2069";
+    await openLocations({ places: [{ ...seoul, name: "حيفا" }], notifyEnabled: true });
+    const [notice] = phone.scheduled.values();
+    expect(notice.content.title).toContain(`· ${apart} · 15°`);
+    await tapButton(`Delete ${apart}`);
+    expect(screen.getByText(`Delete ${apart}?`)).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { selectPlace, selectSnapshot, selectWording } from "@/state/selectors";
+import isolated from "@/utils/isolated";
 
 import { CURRENT } from "./slice";
 
@@ -22,4 +23,4 @@ export const selectNearTitle = (state) => {
 export const selectPlaceTitle = (state, key) =>
     key === CURRENT
         ? (selectNearTitle(state) ?? selectCurrentTitle(state))
-        : (selectPlace(state, key)?.name ?? "");
+        : isolated(selectPlace(state, key)?.name ?? "");
