@@ -3,6 +3,8 @@ import { useEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
 import env from "@/env";
+import ServiceError from "@/services/ServiceError";
+import { logError } from "@/utils/log";
 
 // The provider is asked once the typing pauses; the bundled cities answer every key.
 const TYPING_PAUSE = 300;
@@ -10,14 +12,20 @@ const TYPING_PAUSE = 300;
 const loadSearch = () =>
     import("@/services/PlaceSearch").then(
         (module) => module.default,
-        () => Promise.reject({ kind: "unreachable" })
+        ServiceError.throwUnreachable
     );
+
+const failureOf = (error) => {
+    // A query that is too long is the user's to mend, and comes again with every key.
+    if (error.kind !== "tooLong") logError("searching for a place", error);
+    return error instanceof ServiceError ? error : { kind: "own" };
+};
 
 const bundledFor = (search, query, language) => {
     try {
         return { results: search?.findBundled(query, { language }) ?? [] };
-    } catch (failure) {
-        return { results: [], failure };
+    } catch (error) {
+        return { results: [], failure: failureOf(error) };
     }
 };
 
@@ -40,7 +48,9 @@ export default function usePlaceSearch(typed) {
 
     useEffect(() => {
         // A failure here is met again, and shown, by the search below.
-        loadSearch().then(setSearch, () => {});
+        loadSearch().then(setSearch, (error) =>
+            logError("loading the place search", error)
+        );
     }, [attempt]);
 
     useEffect(() => {
@@ -59,7 +69,7 @@ export default function usePlaceSearch(typed) {
                     .then((service) => service.find(request.query, options))
                     .then(
                         (results) => settle({ results }),
-                        (failure) => settle({ failure })
+                        (error) => settle({ failure: failureOf(error) })
                     ),
             TYPING_PAUSE
         );

@@ -1,7 +1,11 @@
 import { screen } from "expo-router/testing-library";
 
+import PlaceSearch from "@/services/PlaceSearch";
+
+import { takeLog } from "@test/failOnConsole";
 import { leaveAndReturn, perform } from "@test/phone/app";
 import { holdNext, phone } from "@test/phone/phone";
+import { searchProvider } from "@test/phone/provider";
 import {
     isShown,
     launchApp,
@@ -99,4 +103,20 @@ test("a screen reader hears which place is active", async () => {
     expect(
         screen.getByRole("button", { name: "Seoul", selected: true })
     ).toBeOnTheScreen();
+});
+
+test("the phone's own language is searched too, even one that the app lacks", async () => {
+    const get = jest.spyOn(searchProvider, "get");
+    phone.locale = { ...phone.locale, languageCode: "pt" };
+    await launchApp("/locations");
+    await search("Munique");
+    expect(get.mock.calls.map(([, { params }]) => params.language)).toEqual(["en", "pt"]);
+});
+
+test("a mistake of the app's own in a search is logged, and not blamed on the provider", async () => {
+    jest.spyOn(PlaceSearch, "find").mockRejectedValueOnce(new TypeError("a mistake"));
+    await launchApp("/locations");
+    await search("Nagold");
+    expect(screen.getByRole("alert")).toHaveTextContent(/fault in the app/);
+    expect(takeLog()).toContain("a mistake");
 });
