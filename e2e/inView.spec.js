@@ -49,3 +49,17 @@ for (const language of ["en", "fr", "ko"]) {
         }
     });
 }
+
+test("a day's hours open Settings at the steppers, wherever it was scrolled to", async ({
+    app
+}) => {
+    await app.open("/settings");
+    for (const way of [["tab-today"], ["tab-forecast", "day-row"]]) {
+        await app.get("restore").scrollIntoViewIfNeeded();
+        for (const testId of way) await app.get(testId).last().click();
+        await app.tap("own-hours");
+        await expectWhollyInView(app.get("leave-earlier"));
+        await expectWhollyInView(app.get("home-later"));
+        await app.expectRoute("/settings");
+    }
+});

@@ -48,7 +48,7 @@ function findLayoutFaults() {
 
     const texts = [];
     const walker = document.createTreeWalker(
-        document.getElementById("root"),
+        document.querySelector("[role=dialog]") ?? document.getElementById("root"),
         NodeFilter.SHOW_TEXT
     );
     while (walker.nextNode()) {

@@ -36,6 +36,14 @@ export const SCREENS = {
     }),
     "onboarding's third step": onboarding("notify", (app) => app.tap("next", "next")),
     Today: screen("/today", "hour"),
+    "a garment's sheet": screen("/tomorrow", "too-cold", {
+        reach: (app) => app.get("outfit").getByTestId("item-jeans").click(),
+        part: (app) => app.get("sheet")
+    }),
+    "a season that was just turned off": screen("/today", "undo", {
+        reach: (app) => app.get("season-off").first().click(),
+        part: (app) => app.get("outfit")
+    }),
     Tomorrow: screen("/tomorrow", "hour"),
     Forecast: screen("/forecast", "day-row"),
     "Day Detail": screen("/day/2026-07-17", "hour"),

@@ -52,13 +52,21 @@ export async function tourScreens(
     await stop("Onboarding: place", page.getByRole("alert"));
     await get("place-result").first().click();
     await get("sensitivity").press("ArrowRight");
-    await tap("notify");
+    await tap("home-later", "notify");
     await stop("Onboarding: comfort", page.getByRole("switch", { checked: true }));
 
     await tap("next");
     await stop("Today", get("plan-step"));
     await tap("period-afternoon");
     await stop("Today: a period", get("item-parasol"));
+    await get("outfit").getByTestId("item-parasol").click();
+    await tap("swap-none");
+    await stop("The sheet of an accessory", get("too-cold"));
+    await tap("sheet-close");
+    await get("outfit").getByTestId("item-lightTrousers").click();
+    await tap("swap-skirt", "too-cold");
+    await stop("The sheet of a garment", get("too-cold"));
+    await tap("sheet-close");
     await get("hour").nth(10).click();
     await stop("Today: an hour", get("hour-back"));
     await tap("tab-tomorrow");

@@ -7,9 +7,12 @@ import layout from "@/components/Common/layout";
 import GarmentCard from "@/components/Outfit/GarmentCard";
 import useIsCramped from "@/hooks/useIsCramped";
 import useSetting from "@/hooks/useSetting";
+import useTextScale from "@/hooks/useTextScale";
 import { useWording } from "@/hooks/useWording";
 
 const MILD_DAY = { feelsLikeC: 14 };
+// A card's drawing, and its name on two lines.
+const [DRAWING_HEIGHT, NAME_HEIGHT] = [88, 34];
 
 /** What the sensitivity slider does to one day's clothes. */
 const OutfitPreview = () => {
@@ -17,9 +20,14 @@ const OutfitPreview = () => {
     const isCramped = useIsCramped();
     const [coldSensitivity] = useSetting("coldSensitivity");
     const clothes = clothesFor(effectiveTemp(MILD_DAY, coldSensitivity));
+    // One height for every outfit, so that the slider below stays under the finger.
+    const minHeight = DRAWING_HEIGHT + NAME_HEIGHT * useTextScale();
     return (
         <Section title={t("onboarding.preview", { temp: temp(MILD_DAY.feelsLikeC) })}>
-            <View testID="preview" style={[layout.stack, !isCramped && styles.abreast]}>
+            <View
+                testID="preview"
+                style={[layout.stack, { minHeight }, !isCramped && styles.abreast]}
+            >
                 {["outer", "top", "bottom"].map((slot) => (
                     <GarmentCard key={slot} id={clothes[slot]} isRow={isCramped} />
                 ))}
@@ -29,8 +37,7 @@ const OutfitPreview = () => {
 };
 
 const styles = StyleSheet.create({
-    // Room for a name on two lines, so that the slider below stays under the finger.
-    abreast: { flexDirection: "row", minHeight: 128 }
+    abreast: { flexDirection: "row" }
 });
 
 export default OutfitPreview;
