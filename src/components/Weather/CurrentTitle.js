@@ -23,7 +23,7 @@ const CurrentTitle = () => {
         <View testID="place-name" style={styles.titles}>
             {near && <Label kind="lead">{near}</Label>}
             <Label
-                kind={near ? "fine" : "lead"}
+                kind={near ? "fine" : "strong"}
                 testID={isLastKnown ? "place-note" : undefined}
                 style={[{ maxWidth }, isLastKnown && styles.lastKnown]}
             >

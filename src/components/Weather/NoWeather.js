@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import Button from "@/components/Common/Button";
 import Message from "@/components/Common/Message";
 import useAnnouncement from "@/hooks/useAnnouncement";
+import useClock from "@/hooks/useClock";
 import { useT } from "@/hooks/useWording";
 import {
     selectActiveKey,
@@ -26,7 +27,8 @@ const NoWeather = () => {
     const isCacheRead = useSelector(selectIsCacheRead);
     const hasNoPosition = useSelector(selectHasNoPosition);
     const { failure } = useSelector(selectRequest);
-    const hasRunOut = useSelector(selectSnapshot) !== null;
+    const snapshot = useSelector(selectSnapshot);
+    const hasRunOut = useClock((now) => Date.parse(snapshot?.hourly.at(-1)?.time) < now);
     const cause = hasNoPosition
         ? t("failure.noPosition")
         : failure && t(`failure.${failure.kind}`, failure);

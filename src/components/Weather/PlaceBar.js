@@ -56,7 +56,7 @@ const PlaceBar = ({ aside, onBack }) => {
 const styles = StyleSheet.create({
     // The foot of the thumb-sized targets lies over what follows.
     bar: { flexWrap: "wrap", rowGap: 0, marginBottom: -14, zIndex: 1 },
-    target: { paddingVertical: 6 },
+    target: { paddingVertical: 4 },
     aside: { flexShrink: 1, paddingVertical: 8 },
     // A browser would keep a name with no spaces on one line.
     name: { minWidth: 0 },

@@ -113,3 +113,12 @@ test("a cache that has run out says so, and gives the cause once", async () => {
     expect(screen.getByText("The saved forecast has run out")).toBeOnTheScreen();
     expect(screen.getAllByText("You are offline.")).toHaveLength(1);
 });
+
+test("a cache from after the phone's date is not said to have run out", async () => {
+    givenUser();
+    givenCache(seoul, THREE_DAYS_ON);
+    phone.providerFailure = "clock";
+    await launchApp("/today");
+    expect(screen.getByText(/Check its date and time/)).toBeOnTheScreen();
+    expect(screen.queryByText(/run out/)).toBeNull();
+});

@@ -72,10 +72,12 @@ test("other apps can read a widget, so it never names the place", async () => {
 
 test("a screen reader hears what the picture shows", async () => {
     await showTimeline(subscriber.entries);
-    expect(drawn("Small").props.accessibilityLabel).toMatch(/^10 degrees, Coat, knit/);
+    expect(drawn("Small").props.accessibilityLabel).toMatch(
+        /^10 degrees, Coat, long sleeves/
+    );
     expect(drawn("Small").props.accessibilityLabel).not.toContain("Afternoon");
     expect(drawn("Medium").props.accessibilityLabel).toMatch(
-        /Afternoon 14° Jacket.*UV 7 High/
+        /Afternoon feels 14° Jacket.*UV 7 High/
     );
 });
 
