@@ -28,7 +28,7 @@ const Tab = ({ name, icon, title, isActive }) => {
 };
 
 const styles = StyleSheet.create({
-    tab: { flexGrow: 1, minWidth: "24%", minHeight: 54, alignItems: "center", gap: 3 },
+    tab: { flexGrow: 1, minWidth: "24%", minHeight: 46, alignItems: "center", gap: 3 },
     half: { minWidth: "48%", minHeight: sizes.touch, flexDirection: "row", gap: 6 }
 });
 

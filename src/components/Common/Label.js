@@ -15,7 +15,7 @@ const type = (points, fontFamily, color = colors.text) => ({
 });
 
 const styles = StyleSheet.create({
-    hero: { ...type(66, fonts.light), letterSpacing: -3, flexShrink: 0 },
+    hero: { ...type(60, fonts.light), letterSpacing: -3, flexShrink: 0 },
     headline: type(24, fonts.light),
     title: type(20, fonts.medium),
     lead: type(16, fonts.medium),

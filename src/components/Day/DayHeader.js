@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
         columnGap: 14,
         marginBottom: -4
     },
-    caption: { marginLeft: 3, marginBottom: -9 },
+    caption: { marginLeft: 3, marginBottom: -4 },
     line: { flexDirection: "row", alignItems: "flex-start", columnGap: 6 },
     stacked: { alignItems: "flex-start", gap: 4 }
 });

@@ -41,7 +41,7 @@ const SourceCredit = ({ style }) => {
 
 const styles = StyleSheet.create({
     sample: { color: colors.sun },
-    parts: { flexDirection: "row", flexWrap: "wrap" }
+    parts: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline" }
 });
 
 export default SourceCredit;

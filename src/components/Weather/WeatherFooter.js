@@ -22,8 +22,8 @@ const WeatherFooter = () => {
     );
 };
 
-// The line is slim, so its two targets reach up over what is above to be thumb-sized.
-const REACH = 24;
+// Its two targets reach a little over the page. Any further, and they would take its taps.
+const REACH = 8;
 
 const styles = StyleSheet.create({
     line: {
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     target: {
         flexShrink: 1,
         minHeight: sizes.touch,
-        paddingTop: REACH + 3,
+        paddingTop: REACH,
         justifyContent: "center"
     },
     credit: { flexShrink: 10000 }
