@@ -20,6 +20,8 @@ import PlaceRow from "./PlaceRow";
 import PlaceSearchBox from "./PlaceSearchBox";
 import { areaOfSaved } from "./tellApart";
 
+const ROWS_ON_A_SMALL_PHONE = 5;
+
 const leave = () => goBack("/today");
 
 const Locations = () => {
@@ -65,7 +67,7 @@ const Locations = () => {
             ListHeaderComponentStyle={styles.header}
             ListHeaderComponent={
                 <>
-                    <PlaceSearchBox onPick={add} />
+                    <PlaceSearchBox takesScreen onPick={add} />
                     <Section title={t("places.saved")}>
                         <CurrentLocationRow
                             testID="current-location"
@@ -77,6 +79,7 @@ const Locations = () => {
                 </>
             }
             data={places}
+            initialNumToRender={ROWS_ON_A_SMALL_PHONE}
             renderItem={({ item: place }) => (
                 <PlaceRow
                     place={place}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, View, useWindowDimensions } from "react-native";
 
 import Button from "@/components/Common/Button";
 import Field from "@/components/Common/Field";
@@ -12,8 +12,12 @@ import PlaceResult from "./PlaceResult";
 
 const hasLatinLetters = (text) => /[a-z]/i.test(text.normalize("NFKD"));
 
-/** `onPick(result)` gives true if it took the place, which empties the box. */
-const PlaceSearchBox = ({ onPick }) => {
+/**
+ * `onPick(result)` gives true if it took the place, which empties the box. A search that
+ * `takesScreen` pushes what follows out of sight, where it would jump with every result.
+ */
+const PlaceSearchBox = ({ takesScreen = false, onPick }) => {
+    const { height } = useWindowDimensions();
     const t = useT();
     const [typed, setTyped] = useState("");
     const { results, failure, isSearching, retry } = usePlaceSearch(typed);
@@ -26,7 +30,9 @@ const PlaceSearchBox = ({ onPick }) => {
     };
 
     return (
-        <View style={layout.stack}>
+        <View
+            style={[layout.stack, takesScreen && typed !== "" && { minHeight: height }]}
+        >
             <Field
                 testID="place-query"
                 label={t("search.label")}

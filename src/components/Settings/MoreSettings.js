@@ -11,11 +11,12 @@ import { useT } from "@/hooks/useWording";
 import { restore } from "@/state/entitlement/thunks";
 import { toastShown } from "@/state/toast";
 
+import LanguageChoice from "./LanguageChoice";
 import NotificationSettings from "./NotificationSettings";
 import SampleSettings from "./SampleSettings";
 import SeasonSwitch from "./SeasonSwitch";
 
-/** The sections below Settings' first screenful. */
+/** The sections that are drawn a frame after the top of Settings. */
 const MoreSettings = () => {
     const t = useT();
     const dispatch = useDispatch();
@@ -23,6 +24,9 @@ const MoreSettings = () => {
         dispatch(toastShown({ key: await dispatch(restore()) }));
     return (
         <>
+            <Section title={t("settings.language")}>
+                <LanguageChoice minWidth="30%" />
+            </Section>
             <NotificationSettings />
             <Section title={t("settings.seasons")}>
                 {SEASONS.map((season) => (

@@ -6,7 +6,6 @@ import Section from "@/components/Common/Section";
 import useAfterPaint from "@/hooks/useAfterPaint";
 import { useT } from "@/hooks/useWording";
 
-import LanguageChoice from "./LanguageChoice";
 import MoreSettings from "./MoreSettings";
 import OwnHours from "./OwnHours";
 import SensitivitySlider from "./SensitivitySlider";
@@ -29,9 +28,6 @@ const Settings = () => {
             />
             <Section title={t("settings.unit")}>
                 <UnitChoice />
-            </Section>
-            <Section title={t("settings.language")}>
-                <LanguageChoice minWidth="30%" />
             </Section>
             {hasPainted && <MoreSettings />}
         </Page>
