@@ -32,7 +32,7 @@ const LanguageStep = () => {
                 >
                     {t("onboarding.promise")}
                 </Heading>
-                <Label style={layout.centred}>Weather Based Outfit</Label>
+                <Label style={layout.centred}>{t("onboarding.appName")}</Label>
             </View>
             <Section title={t("onboarding.language")}>
                 <LanguageChoice minWidth="48.5%" />
