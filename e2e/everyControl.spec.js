@@ -25,8 +25,6 @@ const GESTURES = fc.sample(
     { seed: SEED, numRuns: 100, unbiased: true }
 );
 
-test.use({ hasTouch: true });
-
 const idsOf = (controls) =>
     controls.evaluateAll((nodes) => nodes.map((node) => node.dataset.testid ?? ""));
 
@@ -59,48 +57,44 @@ const phoneOn = async (page, { route, stored, reach, landmark, part }) => {
     };
 };
 
+const tapEveryControl = async (screen, browser, { clock, page, provider }) => {
+    provider.weather = eventfulDay;
+    const otherPage = await browser.newPage();
+    for (const each of [clock, await startClock(otherPage)]) await each.set(JULY_MORNING);
+    const phones = await Promise.all([otherPage, page].map((on) => phoneOn(on, screen)));
+    const [once, twice] = phones;
+    const onBoth = (act) => Promise.all(phones.map(act));
+    const atFirst = await shownOn(page);
+    let tapped = 0;
+
+    for (const [index, id] of (await idsOf(twice.controls)).entries()) {
+        if (MEANT_TO_REPEAT.test(id)) continue;
+        if ((await shownOn(page)) !== atFirst) await onBoth(({ reopen }) => reopen());
+        const { gap, aims } = GESTURES[index];
+        const spots = await onBoth(({ controls }) => spotOn(controls.nth(index), aims));
+        if (!spots[0]) continue;
+
+        const control = await twice.controls.nth(index).ariaSnapshot();
+        await Promise.all([
+            tapSpot(once.page, spots[0]),
+            tapSpot(twice.page, spots[1], [gap])
+        ]);
+        await expect(async () => {
+            const [afterOne, afterTwo] = await onBoth((phone) => outcomeOn(phone.page));
+            expect(afterTwo, control).toEqual(afterOne);
+        }).toPass({ timeout: 5000 });
+        tapped += 1;
+    }
+    expect(tapped).toBeGreaterThan(1);
+    await otherPage.close();
+};
+
 for (const [name, screen] of Object.entries(SCREENS)) {
-    test(`on ${name}, a double tap on any control leaves what one tap would`, async ({
-        browser,
-        clock,
-        page,
-        provider
-    }) => {
-        provider.weather = eventfulDay;
-        const otherPage = await browser.newPage();
-        for (const each of [clock, await startClock(otherPage)])
-            await each.set(JULY_MORNING);
-        const phones = await Promise.all(
-            [otherPage, page].map((on) => phoneOn(on, screen))
-        );
-        const [once, twice] = phones;
-        const onBoth = (act) => Promise.all(phones.map(act));
-        const atFirst = await shownOn(page);
-        let tapped = 0;
-
-        for (const [index, id] of (await idsOf(twice.controls)).entries()) {
-            if (MEANT_TO_REPEAT.test(id)) continue;
-            if ((await shownOn(page)) !== atFirst) await onBoth(({ reopen }) => reopen());
-            const { gap, aims } = GESTURES[index];
-            const spots = await onBoth(({ controls }) =>
-                spotOn(controls.nth(index), aims)
-            );
-            if (!spots[0]) continue;
-
-            const control = await twice.controls.nth(index).ariaSnapshot();
-            await Promise.all([
-                tapSpot(once.page, spots[0]),
-                tapSpot(twice.page, spots[1], [gap])
-            ]);
-            await expect(async () => {
-                const [afterOne, afterTwo] = await onBoth((phone) =>
-                    outcomeOn(phone.page)
-                );
-                expect(afterTwo, control).toEqual(afterOne);
-            }).toPass({ timeout: 5000 });
-            tapped += 1;
-        }
-        expect(tapped).toBeGreaterThan(1);
-        await otherPage.close();
+    test.describe(name, () => {
+        test.use({ build: screen.build, hasTouch: true });
+        test("a double tap on any control leaves what one tap would", ({
+            browser,
+            world
+        }) => tapEveryControl(screen, browser, world));
     });
 }

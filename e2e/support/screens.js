@@ -11,7 +11,13 @@ const BOUGHT = record({
     expiresAt: "2030-01-01T00:00:00.000Z"
 });
 
-const screen = (route, landmark, more) => ({ route, landmark, stored: USER, ...more });
+const screen = (route, landmark, more) => ({
+    route,
+    landmark,
+    build: "provider",
+    stored: USER,
+    ...more
+});
 const onboarding = (landmark, reach) => screen("/", landmark, { stored: {}, reach });
 const placeForm = (opener) =>
     screen("/locations", "place-row", {
@@ -59,6 +65,10 @@ export const SCREENS = {
         stored: { ...USER, entitlement: BOUGHT, purchases: BOUGHT },
         reach: (app) => app.tap("notify-time"),
         part: (app) => app.get("time-picker")
+    }),
+    "the sample data's settings": screen("/settings", "sampleWeek-snow", {
+        build: "sample",
+        part: (app) => app.get("sampleWeek-snow").locator("../..")
     }),
     Premium: screen("/premium", "buy")
 };

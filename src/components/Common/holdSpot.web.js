@@ -1,8 +1,10 @@
+const SLICE = 50;
+
 /**
  * A browser answers a second click by itself: it selects text, moves the focus and
  * follows links. So the spot is covered, above any sheet, for as long as it is held.
  */
-export default function holdSpot({ x, y, reach, duration }, onEnd) {
+export default async function holdSpot({ x, y, reach, duration }, onEnd) {
     const cover = document.createElement("div");
     Object.assign(cover.style, {
         position: "fixed",
@@ -17,9 +19,10 @@ export default function holdSpot({ x, y, reach, duration }, onEnd) {
     for (const type of ["mousedown", "touchend"])
         cover.addEventListener(type, (event) => event.preventDefault());
     document.body.append(cover);
-    // Unlike a timer, an animation starts with the frame that shows what the tap did.
-    cover.animate(null, duration).onfinish = () => {
-        cover.remove();
-        onEnd();
-    };
+    // Timed by frames, in slices, so that a slow screen cannot use up the whole time while
+    // the second tap waits its turn.
+    for (let held = 0; held < duration; held += SLICE)
+        await cover.animate(null, SLICE).finished;
+    cover.remove();
+    onEnd();
 }
