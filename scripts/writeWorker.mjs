@@ -12,6 +12,7 @@ export default async function writeWorker(folder) {
         maximumFileSizeToCacheInBytes: 5_000_000,
         dontCacheBustURLsMatching: /[0-9a-f]{32}/,
         navigateFallback: "/index.html",
+        navigateFallbackDenylist: [/^[^?]*\.\w+$/],
         // A deploy takes over as soon as it is fetched, even while other tabs are open.
         skipWaiting: true,
         clientsClaim: true,

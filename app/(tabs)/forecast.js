@@ -1,1 +1,5 @@
-export { default } from "@/components/Forecast/Forecast";
+import { memo } from "react";
+
+import Forecast from "@/components/Forecast/Forecast";
+
+export default memo(Forecast);

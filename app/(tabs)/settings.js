@@ -1,1 +1,5 @@
-export { default } from "@/components/Settings/Settings";
+import { memo } from "react";
+
+import Settings from "@/components/Settings/Settings";
+
+export default memo(Settings);

@@ -1,1 +1,5 @@
-export { default } from "@/components/Day/Today";
+import { memo } from "react";
+
+import Today from "@/components/Day/Today";
+
+export default memo(Today);

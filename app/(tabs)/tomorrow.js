@@ -1,1 +1,5 @@
-export { default } from "@/components/Day/Tomorrow";
+import { memo } from "react";
+
+import Tomorrow from "@/components/Day/Tomorrow";
+
+export default memo(Tomorrow);

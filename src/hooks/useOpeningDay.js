@@ -1,4 +1,3 @@
-import { useNavigation } from "expo-router";
 import { useEffect } from "react";
 import { useStore } from "react-redux";
 
@@ -8,6 +7,8 @@ import { selectPlaceZone, selectWearer } from "@/state/selectors";
 import { onResume } from "@/utils/appEvents";
 import { onLink, openTab, wasLinkedSince } from "@/utils/links";
 import { dateOf, hourOf, toLocalTime } from "@/utils/time";
+
+import useScreen from "./useScreen";
 
 export const selectPlaceTime = (state, instant) =>
     toLocalTime(instant, selectPlaceZone(state));
@@ -29,7 +30,7 @@ const hasPassedEveningOrMidnight = (state, instants) => {
  * across 18:00 or midnight. Such a return also chooses again between the two days.
  */
 export default function useOpeningDay(route, onReopen) {
-    const navigation = useNavigation();
+    const screen = useScreen();
     const store = useStore();
 
     useEffect(() => onLink(onReopen), [onReopen]);
@@ -40,10 +41,10 @@ export default function useOpeningDay(route, onReopen) {
                 const [state, now] = [store.getState(), Date.now()];
                 if (!hasPassedEveningOrMidnight(state, [leftAt, now])) return;
                 onReopen();
-                if (!navigation.isFocused() || wasLinkedSince(leftAt)) return;
+                if (!screen.isFocused() || wasLinkedSince(leftAt)) return;
                 const opening = `/${selectOpeningDay(state, now)}`;
                 if (opening !== route) openTab(opening);
             }),
-        [navigation, store, route, onReopen]
+        [screen, store, route, onReopen]
     );
 }

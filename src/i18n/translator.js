@@ -1,10 +1,12 @@
 import "./pluralRules";
 
-import { lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
+import { lruMemoize } from "@reduxjs/toolkit";
 import { createInstance } from "i18next";
 
 import en from "./en";
 import { LANGUAGES } from "./languages";
+
+const MOST_REMEMBERED = 2000;
 
 const i18next = createInstance();
 
@@ -30,9 +32,14 @@ export const loadLanguage = async (code) => {
 /** One `t` for each language, so that a change of unit redraws no plain label. */
 const translatorOf = lruMemoize((code) => {
     const translate = i18next.getFixedT(code);
-    // A look-up is slow without a JIT, and screens ask for the same labels again and again.
-    const label = weakMapMemoize((key) => translate(key));
-    return (key, values) => (values ? translate(key, values) : label(key));
+    // A look-up is slow without a JIT, and screens ask for the same texts again and again.
+    const texts = new Map();
+    return (key, values) => {
+        const id = values ? key + JSON.stringify(values) : key;
+        if (texts.size > MOST_REMEMBERED) texts.clear();
+        if (!texts.has(id)) texts.set(id, translate(key, values));
+        return texts.get(id);
+    };
 });
 
 /** English stands in for a language that is not loaded. */

@@ -19,6 +19,3 @@ export const onLink = (listener) => {
 /** Closes whatever is stacked above the tabs, and shows the one at `route`. */
 export const openTab = (route) =>
     router.canDismiss() ? router.dismissTo(route) : router.navigate(route);
-
-export const goBack = (fallback) =>
-    router.canGoBack() ? router.back() : router.replace(fallback);

@@ -1,4 +1,10 @@
-import { fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
+import {
+    fireEvent,
+    isHiddenFromAccessibility,
+    renderRouter,
+    screen,
+    within
+} from "expo-router/testing-library";
 import { RefreshControl } from "react-native";
 
 import { noteLink } from "@/utils/links";
@@ -39,8 +45,12 @@ export const addCity = async (name) => {
     await press(screen.getAllByTestId("place-result")[0]);
 };
 
-export const pullToRefresh = () =>
-    perform(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"));
+export const pullToRefresh = () => {
+    const inFront = screen
+        .UNSAFE_getAllByType(RefreshControl)
+        .find((control) => !isHiddenFromAccessibility(control));
+    return perform(() => fireEvent(inFront, "refresh"));
+};
 
 const joinText = (node) =>
     typeof node === "string" ? node : node.children.map(joinText).join("");

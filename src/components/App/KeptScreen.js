@@ -2,6 +2,8 @@ import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { Provider, useStore } from "react-redux";
 
+import { ScreenContext } from "@/hooks/useScreen";
+
 import Detachable from "./Detachable";
 import storeWhileFocused from "./storeWhileFocused";
 
@@ -12,7 +14,9 @@ const KeptScreen = ({ children }) => {
     const [store] = useState(() => storeWhileFocused(appStore, navigation));
     return (
         <Provider store={store}>
-            <Detachable>{children}</Detachable>
+            <ScreenContext value={navigation}>
+                <Detachable>{children}</Detachable>
+            </ScreenContext>
         </Provider>
     );
 };

@@ -1,6 +1,5 @@
 import { useNavigation } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
-import { getFocusedRouteNameFromRoute } from "expo-router/react-navigation";
 import { useState } from "react";
 import { useStore } from "react-redux";
 
@@ -9,6 +8,7 @@ import { selectOpeningDay } from "@/hooks/useOpeningDay";
 import Backdrop from "./Backdrop";
 import KeptScreen from "./KeptScreen";
 import { screenOf, tabOf } from "./tabs";
+import useIsSettled from "./useIsSettled";
 
 const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: "transparent" } };
 
@@ -26,15 +26,17 @@ const TabNavigator = () => {
     const stack = useNavigation();
     // The tab that the app's first address names, or else the day to open on.
     const [firstTab] = useState(() => {
-        const route = stack.getState().routes.at(-1);
-        const screen = screenOf(getFocusedRouteNameFromRoute(route) ?? route.name);
+        const { name, params, state } = stack.getState().routes.at(-1);
+        const screen = screenOf(state?.routes[0].name ?? params?.screen ?? name);
         return tabOf(screen) ?? selectOpeningDay(store.getState(), Date.now());
     });
+    // The other tabs are prepared while the first is being read.
+    const lazy = !useIsSettled();
     return (
         <Tabs
             initialRouteName={firstTab}
             backBehavior="initialRoute"
-            screenOptions={OPTIONS}
+            screenOptions={{ ...OPTIONS, lazy }}
             layout={layOutTabs}
             screenLayout={layOutScreen}
             tabBar={noTabBar}

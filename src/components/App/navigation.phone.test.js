@@ -1,7 +1,9 @@
 import { router } from "expo-router";
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { perform } from "@test/phone/app";
+import { SECOND } from "@/utils/time";
+
+import { perform, wait } from "@test/phone/app";
 import { tapNotification } from "@test/phone/notifications";
 import { isShown, launchApp, press, tap, tapWidget, textOf } from "@test/phone/screens";
 import { givenUser } from "@test/phone/user";
@@ -37,6 +39,7 @@ test.each([
     ["widget", tapWidget],
     ["notification", tapNotification]
 ])("%s taps between other taps leave each screen mounted once", async (_, tapOutside) => {
+    await tap("tab-tomorrow");
     const openPremium = () => tap("tab-settings").then(() => tap("notify-time"));
     for (const wander of [openDay, () => tap("place-name"), openPremium]) {
         await wander();
@@ -44,7 +47,8 @@ test.each([
         expect(screen).toHavePathname("/today");
         expect(stack()).toEqual(["(tabs)"]);
     }
-    for (const testID of ["outfit", "week-summary", "unit-C", "tab-today", "attribution"])
+    expect(mounted("outfit")).toHaveLength(2);
+    for (const testID of ["week-summary", "unit-C", "tab-today", "attribution"])
         expect(mounted(testID)).toHaveLength(1);
     expect(router.canGoBack()).toBe(false);
 });
@@ -59,6 +63,14 @@ test("Back retraces the stacked screens, and ends at the day that the app opened
         expect(screen).toHavePathname(path);
     }
     expect(router.canGoBack()).toBe(false);
+});
+
+test("a launch mounts one tab, and the others follow out of sight", async () => {
+    const landmarks = /^(outfit|week-summary|unit-C)$/;
+    expect(mounted(landmarks)).toHaveLength(1);
+    await wait(5 * SECOND);
+    expect(mounted(landmarks)).toHaveLength(4);
+    expect(screen.getAllByTestId(landmarks)).toHaveLength(1);
 });
 
 test("two quick taps stack one screen", async () => {

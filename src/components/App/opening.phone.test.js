@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { screen } from "expo-router/testing-library";
 
 import { MINUTE } from "@/utils/time";
@@ -56,7 +57,7 @@ test("a chosen period outlasts a short absence, but not midnight", async () => {
     await resumeAt(inSeoul("17:00"));
     expect(screen.getByTestId("period-evening")).toBeSelected();
     await resumeAt("2026-11-10T09:00+09:00");
-    expect(screen.getByTestId("period-now")).toBeSelected();
+    expect(screen.getByTestId("period-day")).toBeSelected();
 });
 
 test("18:00 changes the tab on a return, but never while someone is looking", async () => {
@@ -70,11 +71,41 @@ test("18:00 changes the tab on a return, but never while someone is looking", as
     expect(screen).toHavePathname("/tomorrow");
 });
 
-test("a return to Forecast stays there", async () => {
+test("someone who has yet to leave at 18:15 gets Today", async () => {
+    givenUser({ leaveHour: 19, homeHour: 8 });
+    await launchAt(inSeoul("18:15"));
+    expect(screen).toHavePathname("/today");
+});
+
+test("onboarding leads to Today in the evening too, with no way back", async () => {
+    givenUser({ onboarded: false });
+    await launchAt(inSeoul("19:00"));
+    for (let step = 0; step < 3; step++) await tap("next");
+    expect(screen).toHavePathname("/today");
+    expect(router.canGoBack()).toBe(false);
+});
+
+test.each([
+    ["2026-11-10", "/tomorrow"],
+    ["2026-11-09", "/today"],
+    ["2026-11-08", "/today"]
+])("on the 9th, a notice for %s opens %s on its first tab", async (date, route) => {
+    await launchAt(inSeoul("09:00"), route);
+    await tap("period-evening");
+    await tap("tab-settings");
+    await leaveAndReturn(() => tapNotification({ date }));
+    expect(screen).toHavePathname(route);
+    expect(screen.getByTestId("period-day")).toBeSelected();
+});
+
+test("a return to Forecast stays there, and still clears Today's choice", async () => {
     await launchAt(inSeoul("17:00"));
+    await tap("period-evening");
     await tap("tab-forecast");
     await resumeAt(inSeoul("19:00"));
     expect(screen).toHavePathname("/forecast");
+    await tap("tab-today");
+    expect(screen.getByTestId("period-now")).toBeSelected();
 });
 
 describe("in the evening, Today is where", () => {

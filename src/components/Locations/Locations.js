@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
 import { AccessibilityInfo, FlatList, Platform, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -12,7 +13,6 @@ import { addPlace, choosePlace } from "@/state/places/thunks";
 import { selectActiveKey } from "@/state/selectors";
 import { toastShown } from "@/state/toast";
 import isolated from "@/utils/isolated";
-import { goBack } from "@/utils/links";
 
 import AllowLocationRow from "./AllowLocationRow";
 import CurrentLocationRow from "./CurrentLocationRow";
@@ -22,7 +22,7 @@ import { areaOfSaved } from "./tellApart";
 
 const ROWS_ON_A_SMALL_PHONE = 5;
 
-const leave = () => goBack("/today");
+const leave = () => router.back();
 
 const Locations = () => {
     const { t, series } = useWording();

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -14,7 +15,6 @@ import { useWording } from "@/hooks/useWording";
 import Billing from "@/services/Billing";
 import { PURCHASE_OUTCOMES } from "@/services/sampleChoices";
 import { buy, restore } from "@/state/entitlement/thunks";
-import { goBack } from "@/utils/links";
 
 import Benefits from "./Benefits";
 
@@ -41,7 +41,7 @@ const Premium = () => {
     useAnnouncement(message);
 
     return (
-        <Page title={t("premium.title")} onBack={() => goBack("/settings")}>
+        <Page title={t("premium.title")} onBack={() => router.back()}>
             <Benefits />
             <View style={layout.stack}>
                 {Billing.products().map(({ id }) => (

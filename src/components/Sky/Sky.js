@@ -1,10 +1,12 @@
-import { memo, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 
 import FadingSky from "./FadingSky";
 import SkyLayer from "./SkyLayer";
 
 /** The full-bleed picture. When it changes, the last one fades away over the new. */
-const Sky = ({ name }) => {
+const Sky = ({ name: latest }) => {
+    // The fade is slow anyway, so a change of screen does not wait for it.
+    const name = useDeferredValue(latest);
     const [shown, setShown] = useState({ name, last: null });
     if (shown.name !== name) setShown({ name, last: shown.name });
 
