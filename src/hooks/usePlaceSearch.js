@@ -6,6 +6,8 @@ import env from "@/env";
 import ServiceError from "@/services/ServiceError";
 import { logError } from "@/utils/log";
 
+import useAfterPaint from "./useAfterPaint";
+
 // The provider is asked once the typing pauses; the bundled cities answer every key.
 const TYPING_PAUSE = 300;
 
@@ -46,12 +48,14 @@ export default function usePlaceSearch(typed) {
         [query, language, outcome, isCutOff, attempt]
     );
 
+    const hasPainted = useAfterPaint();
     useEffect(() => {
+        if (!hasPainted) return;
         // A failure here is met again, and shown, by the search below.
         loadSearch().then(setSearch, (error) =>
             logError("loading the place search", error)
         );
-    }, [attempt]);
+    }, [hasPainted, attempt]);
 
     useEffect(() => {
         if (!request.query || request.isCutOff) return;

@@ -7,6 +7,7 @@ import Label from "@/components/Common/Label";
 import Page from "@/components/Common/Page";
 import Section from "@/components/Common/Section";
 import layout from "@/components/Common/layout";
+import useAfterPaint from "@/hooks/useAfterPaint";
 import { useWording } from "@/hooks/useWording";
 import { checkLocationPermission } from "@/state/device/thunks";
 import { addPlace, choosePlace } from "@/state/places/thunks";
@@ -32,9 +33,10 @@ const Locations = () => {
     const isDenied = useSelector((state) => state.device.locationPermission === "denied");
     const [lastPick, setLastPick] = useState(null);
 
+    const hasPainted = useAfterPaint();
     useEffect(() => {
-        dispatch(checkLocationPermission());
-    }, [dispatch]);
+        if (hasPainted) dispatch(checkLocationPermission());
+    }, [hasPainted, dispatch]);
 
     const add = (result) => {
         const pick = dispatch(addPlace(result));
