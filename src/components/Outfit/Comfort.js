@@ -34,14 +34,14 @@ const Comfort = () => {
         <Section title={t("sheet.felt")}>
             <View style={layout.wrap}>
                 {BUTTONS.map(({ testID, key, step }) => (
-                    <View key={key} style={styles.half}>
-                        <Button
-                            isQuiet
-                            testID={testID}
-                            title={t(key)}
-                            onPress={() => nudge(step)}
-                        />
-                    </View>
+                    <Button
+                        key={key}
+                        isQuiet
+                        testID={testID}
+                        title={t(key)}
+                        style={styles.half}
+                        onPress={() => nudge(step)}
+                    />
                 ))}
             </View>
             <Label kind="note" role="status" testID="comfort">
@@ -52,7 +52,7 @@ const Comfort = () => {
 };
 
 const styles = StyleSheet.create({
-    half: { flexGrow: 1, minWidth: "46%", maxWidth: "100%" }
+    half: { flexGrow: 1, minWidth: "46%" }
 });
 
 export default Comfort;

@@ -1,8 +1,8 @@
-import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { useDispatch } from "react-redux";
 
 import { SEASONS, switchSeason } from "@/advice/seasons";
+import useScreenLeft from "@/hooks/useScreenLeft";
 import { settingsChanged } from "@/state/settings/slice";
 
 import SeasonBanner from "./SeasonBanner";
@@ -17,7 +17,7 @@ const NONE = {};
 const SeasonBanners = ({ day, outfit, onOpen, children }) => {
     const dispatch = useDispatch();
     const [turnedOff, setTurnedOff] = useState(NONE);
-    useFocusEffect(useCallback(() => () => setTurnedOff(NONE), []));
+    useScreenLeft(useCallback(() => setTurnedOff(NONE), []));
     const { wearer, outlook } = day;
 
     const turnOff = (season, height) => {

@@ -1,5 +1,3 @@
-import { useNavigation } from "expo-router";
-import { useEffect } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,6 +5,7 @@ import Heading from "@/components/Common/Heading";
 import IconButton from "@/components/Common/IconButton";
 import Touchable from "@/components/Common/Touchable";
 import layout from "@/components/Common/layout";
+import useScreenLeft from "@/hooks/useScreenLeft";
 import { useT } from "@/hooks/useWording";
 import { colors, sizes } from "@/utils/theme";
 
@@ -16,10 +15,9 @@ import useBrowserBack from "./useBrowserBack";
 const Sheet = ({ title, onClose, children }) => {
     const t = useT();
     const { top, bottom } = useSafeAreaInsets();
-    const navigation = useNavigation();
     useBrowserBack(onClose);
     // A widget or a notification can open another screen under it.
-    useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
+    useScreenLeft(onClose);
 
     return (
         <Modal

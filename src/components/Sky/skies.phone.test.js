@@ -47,6 +47,16 @@ describe.each(Object.entries(SKIES))("the %s sky", (_, { stops, glow }) => {
         const glass = grounds.map((ground) => over(ground, colors.glass));
         expect(weakest(texts, glass)).toBeGreaterThanOrEqual(4.5);
     });
+
+    test("keeps 4.5:1 on a season's banner, on a chip and in the place bar", () => {
+        const tinted = (tint) =>
+            grounds.map((ground) => over(over(ground, colors.glass), tint));
+        expect(weakest([colors.muted], tinted(colors.season))).toBeGreaterThanOrEqual(
+            4.5
+        );
+        expect(weakest([colors.text], tinted(colors.raised))).toBeGreaterThanOrEqual(4.5);
+        expect(contrast(colors.sun, grounds[0])).toBeGreaterThanOrEqual(4.5);
+    });
 });
 
 test("errors, the tab bar and the UV badges keep 4.5:1", () => {
