@@ -1,12 +1,14 @@
 import { screen } from "expo-router/testing-library";
 
 import PlaceSearch from "@/services/PlaceSearch";
+import { MINUTE } from "@/utils/time";
 
 import { takeLog } from "@test/failOnConsole";
-import { leaveAndReturn, perform } from "@test/phone/app";
+import { leaveAndReturn, perform, wait } from "@test/phone/app";
 import { holdNext, phone } from "@test/phone/phone";
 import { searchProvider } from "@test/phone/provider";
 import {
+    addCity,
     isShown,
     launchApp,
     search,
@@ -119,4 +121,12 @@ test("a mistake of the app's own in a search is logged, and not blamed on the pr
     await search("Nagold");
     expect(screen.getByRole("alert")).toHaveTextContent(/fault in the app/);
     expect(takeLog()).toContain("a mistake");
+});
+
+test("opened long after the launch, Locations lists a place as it is added", async () => {
+    await launchApp("/today");
+    await wait(MINUTE);
+    await tap("place-name");
+    await addCity("Tokyo");
+    expect(screen.getAllByTestId("place-row")).toHaveLength(2);
 });
