@@ -1,4 +1,5 @@
 import Feather from "@expo/vector-icons/Feather";
+import { memo } from "react";
 
 import { colors } from "@/utils/theme";
 
@@ -6,4 +7,4 @@ const Icon = ({ name, size = 20, color = colors.text }) => (
     <Feather aria-hidden name={name} size={size} color={color} />
 );
 
-export default Icon;
+export default memo(Icon);
