@@ -43,7 +43,7 @@ test("fetched on Thursday at 23:00 and offline on Friday at 07:00, it shows Frid
     await tap("tab-forecast");
     const dates = textsOf("day-row").map((row) => row.match(/\d+ Nov/)[0]);
     expect(dates).toEqual(["13 Nov", "14 Nov", "15 Nov", "16 Nov", "17 Nov"]);
-    expect(textsOf("day-max")).toEqual(Array(5).fill("15°"));
+    expect(textsOf("day-max")).toEqual(["6°", "15°", "15°", "15°", "15°"]);
 });
 
 test("the current location, moved 2 km and offline, shows its cached outfit", async () => {
@@ -94,7 +94,7 @@ test("a row opens Day Detail, whose way back is Forecast", async () => {
 test("a row with no hours reads No forecast", async () => {
     phone.weather = (_, day) => (day === 2 ? null : {});
     await launchApp("/forecast");
-    expect(textsOf("day-row")[2]).toBe("Thursday12 Nov––No forecast");
+    expect(textsOf("day-row")[2]).toBe("Thursday 12 Nov––No forecast");
 });
 
 test.each(["2026-11-09", "2026-11-15", "soon"])(
