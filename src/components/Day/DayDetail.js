@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
 
 import { forecastDates } from "@/advice/calendar";
 import Button from "@/components/Common/Button";
@@ -16,7 +15,6 @@ const DayDetail = () => {
     const t = useT();
     const { date } = useLocalSearchParams();
     const outlook = useOutlook();
-    const [choice, setChoice] = useState({});
 
     if (outlook && !forecastDates(outlook.today).includes(date)) {
         return (
@@ -25,15 +23,7 @@ const DayDetail = () => {
             </Message>
         );
     }
-    return (
-        <DayPage
-            outlook={outlook}
-            date={date}
-            choice={choice}
-            onChoose={setChoice}
-            onBack={toForecast}
-        />
-    );
+    return <DayPage outlook={outlook} date={date} visit={date} onBack={toForecast} />;
 };
 
 export default DayDetail;

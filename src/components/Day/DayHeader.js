@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 
 import { headerOfDay, headerOfNow } from "@/advice/dayOverview";
 import Fact from "@/components/Common/Fact";
@@ -70,4 +71,14 @@ const styles = StyleSheet.create({
     stacked: { alignItems: "flex-start", gap: 4 }
 });
 
-export default memo(DayHeader);
+// It shows no clothes, so a swap or a change of sensitivity leaves it as it is.
+const inputsOf = ({ day: { outlook, date, wearer } }) => [
+    outlook,
+    date,
+    wearer.leaveHour,
+    wearer.homeHour
+];
+
+export default memo(DayHeader, (last, next) =>
+    shallowEqual(inputsOf(last), inputsOf(next))
+);

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PERIODS } from "@/advice/calendar";
@@ -7,29 +6,26 @@ import { colors } from "@/utils/theme";
 
 import PeriodTab from "./PeriodTab";
 
-/** No tab is `chosen` while an hour is. */
-const PeriodTabs = ({ day, chosen, onChoose }) => {
-    const first = day.showsNow ? "now" : "day";
-    return (
-        <View role="tablist" style={styles.tabs}>
+/** With no `period`, the first tab is chosen, unless an hour is. */
+const PeriodTabs = ({ day, period, hasHour, onChoose }) => (
+    <View role="tablist" style={styles.tabs}>
+        <PeriodTab
+            isFirst
+            name={day.showsNow ? "now" : "day"}
+            isChosen={!period && !hasHour}
+            onChoose={onChoose}
+        />
+        {PERIODS.map((each) => (
             <PeriodTab
-                isFirst
-                name={first}
-                isChosen={chosen === first}
+                key={each.name}
+                name={each.name}
+                isChosen={each.name === period}
+                isOver={isOver(each, day)}
                 onChoose={onChoose}
             />
-            {PERIODS.map((period) => (
-                <PeriodTab
-                    key={period.name}
-                    name={period.name}
-                    isChosen={chosen === period.name}
-                    isOver={isOver(period, day)}
-                    onChoose={onChoose}
-                />
-            ))}
-        </View>
-    );
-};
+        ))}
+    </View>
+);
 
 const styles = StyleSheet.create({
     tabs: {
@@ -40,4 +36,4 @@ const styles = StyleSheet.create({
     }
 });
 
-export default memo(PeriodTabs);
+export default PeriodTabs;

@@ -15,7 +15,7 @@ import { dropsOf, stripSizes } from "./stripSizes";
 import useOpeningScroll from "./useOpeningScroll";
 import useSidewaysWheel from "./useSidewaysWheel";
 
-const HourStrip = ({ outlook, hours, opensAtHour, choice, onChoose }) => {
+const HourStrip = ({ outlook, hours, opensAtHour, returns, chosen, onChoose }) => {
     const words = useWording();
     const textScale = useTextScale();
     const columnWidth = useColumnWidth();
@@ -36,7 +36,7 @@ const HourStrip = ({ outlook, hours, opensAtHour, choice, onChoose }) => {
     const opening = hours.findIndex(({ time }) => hourOf(time) >= opensAtHour);
     const { ref, contentOffset } = useOpeningScroll(
         Math.max(0, opening) * sizes.cellWidth,
-        choice
+        returns
     );
     useSidewaysWheel(ref);
 
@@ -57,7 +57,7 @@ const HourStrip = ({ outlook, hours, opensAtHour, choice, onChoose }) => {
                     words={words}
                     sizes={sizes}
                     drop={drops[index]}
-                    isChosen={cell.hour.at === choice.at}
+                    isChosen={cell.hour === chosen}
                     onChoose={onChoose}
                 />
             ))}

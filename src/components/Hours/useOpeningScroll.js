@@ -1,15 +1,14 @@
 import { useLayoutEffect, useRef, useState } from "react";
 
-/** Props that open a horizontal ScrollView at `x`, and again with each return to the first tab. */
-export default function useOpeningScroll(x, choice) {
+/** Opens a horizontal ScrollView at `x`, and goes back there when `returns` goes up. */
+export default function useOpeningScroll(x, returns) {
     const ref = useRef(null);
+    // A phone cannot scroll before its first layout, and a browser ignores this prop.
     const [contentOffset] = useState({ x, y: 0 });
-    const done = useRef({ x: 0, choice });
+    const opened = useRef(0);
     useLayoutEffect(() => {
-        const isNew = done.current.x !== x || done.current.choice !== choice;
-        if (isNew && !choice.at && !choice.period)
-            ref.current.scrollTo({ x, animated: false });
-        done.current = { x, choice };
-    }, [x, choice]);
+        if (returns || x !== opened.current) ref.current.scrollTo({ x, animated: false });
+        opened.current = x;
+    }, [x, returns]);
     return { ref, contentOffset };
 }
