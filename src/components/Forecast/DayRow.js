@@ -69,7 +69,7 @@ const DayRow = ({ row, words, scale, textScale, isCramped }) => {
 };
 
 const styles = StyleSheet.create({
-    row: { gap: 3, paddingHorizontal: 12, paddingVertical: 8 },
+    row: { gap: 1, paddingHorizontal: 12, paddingTop: 8, paddingBottom: 6 },
     head: { flexDirection: "row", alignItems: "center", gap: 4 },
     sky: { flexDirection: "row", alignItems: "center", gap: 4 },
     wet: { color: colors.wet },
