@@ -8,8 +8,8 @@ import { expect, test } from "./support/test";
 const NO_POSITION = "Your position could not be found. Search for your city instead.";
 
 const LANDMARKS = {
-    "/": "period-now",
-    "/today": "period-now",
+    "/": "period-day",
+    "/today": "period-day",
     "/tomorrow": "period-day",
     "/forecast": "week-summary",
     "/day/2026-11-14": "period-evening",
