@@ -13,7 +13,7 @@ export default function storeWhileFocused(store, navigation) {
         },
         subscribe(listener) {
             const stops = [
-                store.subscribe(listener),
+                store.subscribe(() => navigation.isFocused() && listener()),
                 navigation.addListener("focus", listener)
             ];
             return () => stops.forEach((stop) => stop());
