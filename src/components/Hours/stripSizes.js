@@ -22,10 +22,10 @@ export const stripSizes = ({ columnWidth, textScale, uses24Hours }) => {
     };
 };
 
-/** How far below the curve's highest point each temperature lies. */
+/** How far below the top of the curve's room each temperature lies. */
 export const dropsOf = (temps, rise) => {
-    const high = Math.max(...temps);
+    const [low, high] = [Math.min(...temps), Math.max(...temps)];
     // A flat day should look flat, not have a degree fill the whole height.
-    const span = Math.max(high - Math.min(...temps), 6);
-    return temps.map((temp) => ((high - temp) / span) * rise);
+    const span = Math.max(high - low, 6);
+    return temps.map((temp) => (0.5 + ((high + low) / 2 - temp) / span) * rise);
 };
