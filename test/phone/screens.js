@@ -63,5 +63,6 @@ export const isShown = (testID) => screen.queryByTestId(testID) !== null;
 /** The ids of the items in `container`, which is the outfit's cards unless given. */
 export const itemsShown = (container = screen.getByTestId("outfit")) =>
     within(container)
-        .getAllByTestId(/^item-/)
+        // A row's drawings are hidden from screen readers, which get its label.
+        .getAllByTestId(/^item-/, { includeHiddenElements: true })
         .map(({ props }) => props.testID.slice("item-".length));
