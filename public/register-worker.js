@@ -7,7 +7,7 @@ async function updateWorker() {
         const registration = await navigator.serviceWorker?.register("/sw.js");
         await registration?.update();
     } catch (error) {
-        console.warn("Failed while updating the offline copy:", error);
+        console.warn("Failed while updating the offline copy:", error.message);
     }
 }
 
