@@ -1,6 +1,6 @@
 import { usePathname } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import layout from "@/components/Common/layout";
@@ -21,10 +21,14 @@ const Foot = () => {
     if (screen === "onboarding") return null;
     return (
         <View role="contentinfo" style={[layout.column, { paddingBottom: bottom }]}>
-            {showsWeather(screen) && <WeatherFooter />}
+            {showsWeather(screen) ? <WeatherFooter /> : <View style={styles.gap} />}
             <TabBar active={tab} />
         </View>
     );
 };
+
+const styles = StyleSheet.create({
+    gap: { height: 6 }
+});
 
 export default Foot;
