@@ -9,10 +9,6 @@
         <title>%WEB_TITLE%</title>
         <link rel="manifest" href="/manifest.json" />
         <link rel="apple-touch-icon" href="/icon-192.png" />
-        <script>
-            // The browser loads its locale data on first use: let that overlap the download.
-            new Intl.DateTimeFormat();
-        </script>
         <style>
             html,
             body,
@@ -40,5 +36,9 @@
     <body>
         <noscript>This app needs JavaScript.</noscript>
         <div id="root"></div>
+        <script>
+            // The browser loads its locale data on first use: let that overlap the download.
+            setTimeout(() => new Intl.DateTimeFormat());
+        </script>
     </body>
 </html>

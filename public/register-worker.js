@@ -11,6 +11,9 @@ async function updateWorker() {
     }
 }
 
-addEventListener("load", updateWorker);
+// Copying every file would compete with the launch, so it waits for the first screen.
+new PerformanceObserver((paints) => {
+    if (paints.getEntriesByName("first-contentful-paint").length) updateWorker();
+}).observe({ type: "paint", buffered: true });
 // An installed app is resumed far more often than it is launched.
 document.addEventListener("visibilitychange", updateWorker);
