@@ -1,8 +1,13 @@
-module.exports = (api) => {
+// The router imports these whole. With lazy imports, a launch runs only the parts that are
+// used, as React Native's own index does on phones.
+const LARGE_INDEX = /react-native-(web.dist|(screens|svg).lib.module).index\.js$/;
+const LAZY = { web: { disableImportExportTransform: false, lazyImports: () => true } };
+
+module.exports = (api) => ({
+    presets: ["babel-preset-expo"],
     // Jest runs CommonJS, where `import()` has to become a `require`.
-    const plugins = api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : [];
-    // The router imports all of react-native-web, lists and animation too. With lazy
-    // imports, launch runs only the parts that are used, as React Native does on phones.
-    const web = { disableImportExportTransform: false, lazyImports: () => true };
-    return { presets: [["babel-preset-expo", { web }]], plugins };
-};
+    plugins: api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : [],
+    overrides: [
+        { test: (file) => LARGE_INDEX.test(file), presets: [["babel-preset-expo", LAZY]] }
+    ]
+});

@@ -5,6 +5,7 @@ import { createRequire } from "node:module";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 
+import exportSettings from "./exportSettings.mjs";
 import writeWorker from "./writeWorker.mjs";
 
 const args = process.argv.slice(2);
@@ -13,6 +14,7 @@ const folder = parseArgs({ args, options, strict: false }).values["output-dir"];
 
 const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
 execFileSync(process.execPath, [expo, "export", "--platform", "web", ...args], {
+    env: { ...process.env, ...exportSettings },
     stdio: "inherit"
 });
 
