@@ -1,5 +1,8 @@
-import "expo-router/entry";
+import "@expo/metro-runtime";
 
+import { registerRootComponent } from "expo";
+
+import App from "@/components/App/App";
 import { loadFonts } from "@/hooks/useAppFonts";
 import setUpBackgroundTask from "@/runtime/backgroundTask";
 import { whenLoaded } from "@/runtime/store";
@@ -8,6 +11,7 @@ import registerWidgets from "@/runtime/widgets/registerWidgets";
 setUpBackgroundTask();
 registerWidgets();
 
-// Fonts and storage are read while the router starts.
+// Fonts and storage are read while React starts.
 loadFonts();
 whenLoaded();
+registerRootComponent(App);

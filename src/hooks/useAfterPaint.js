@@ -1,5 +1,7 @@
 import { useEffect, useState } from "react";
 
+import afterPaint from "@/utils/afterPaint";
+
 import useScreen from "./useScreen";
 
 /** False until a component has first been seen, for parts that can follow a frame later. */
@@ -8,18 +10,15 @@ export default function useAfterPaint() {
     const [hasPainted, setHasPainted] = useState(false);
     useEffect(() => {
         if (hasPainted) return;
-        let frame, timer;
+        let cancel;
         const awaitPaint = () => {
-            frame ??= requestAnimationFrame(() => {
-                timer = setTimeout(() => setHasPainted(true));
-            });
+            cancel ??= afterPaint(() => setHasPainted(true));
         };
         if (!screen || screen.isFocused()) awaitPaint();
         const stopListening = screen?.addListener("focus", awaitPaint);
         return () => {
             stopListening?.();
-            cancelAnimationFrame(frame);
-            clearTimeout(timer);
+            cancel?.();
         };
     }, [screen, hasPainted]);
     return hasPainted;

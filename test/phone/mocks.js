@@ -13,6 +13,10 @@ import { searchProvider as mockSearch, weatherProvider as mockWeather } from "./
 import { asyncStorage as mockStorage } from "./storage";
 
 jest.mock("@react-native-async-storage/async-storage", () => mockStorage);
+jest.mock(
+    "react-native-safe-area-context",
+    () => require("react-native-safe-area-context/jest/mock").default
+);
 jest.mock("expo-location", () => mockLocation);
 jest.mock("expo-notifications", () => mockNotifications);
 jest.mock("axios", () => mockSearch);

@@ -1,4 +1,5 @@
 import {
+    act,
     fireEvent,
     isHiddenFromAccessibility,
     renderRouter,
@@ -7,13 +8,15 @@ import {
 } from "expo-router/testing-library";
 import { RefreshControl } from "react-native";
 
+import Opening from "@/components/App/Opening";
 import { noteLink } from "@/utils/links";
 
 import { killApp, perform, wait } from "./app";
 import { listen, phone } from "./phone";
 
 // The router's own mock would never hear of a link.
-jest.requireMock("expo-linking").addEventListener = listen;
+const linking = jest.requireMock("expo-linking");
+linking.addEventListener = listen;
 
 // A new process has heard of no link.
 const forgetLinks = () => {
@@ -24,10 +27,18 @@ const forgetLinks = () => {
 };
 
 /** Starts the app afresh on the phone's storage. `overrides` replace files of `app/`. */
-export const launchApp = async (initialUrl = "/", overrides = {}) => {
+export const beginLaunch = async (initialUrl = "/", overrides = {}) => {
     await killApp();
     forgetLinks();
-    renderRouter({ appDir: "app", overrides }, { initialUrl });
+    linking.getLinkingURL = () =>
+        initialUrl === "/" ? null : linking.createURL(initialUrl.slice(1));
+    renderRouter({ appDir: "app", overrides }, { initialUrl, wrapper: Opening });
+    await act(() => jest.advanceTimersByTimeAsync(0));
+};
+
+/** The same, and lets it settle. */
+export const launchApp = async (...launch) => {
+    await beginLaunch(...launch);
     await wait();
 };
 

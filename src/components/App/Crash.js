@@ -8,9 +8,12 @@ import { translatorFor } from "@/i18n/translator";
 import { getStore } from "@/runtime/store";
 import { colors } from "@/utils/theme";
 
+import useTakeOver from "./useTakeOver";
+
 /** Stands in for the whole app, store provider included, when a screen throws. */
 const Crash = ({ retry }) => {
     const t = translatorFor(getStore().getState().settings?.language);
+    useTakeOver();
     useEffect(() => {
         SplashScreen.hide();
     }, []);

@@ -1,4 +1,3 @@
-import { usePathname } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,12 +6,11 @@ import layout from "@/components/Common/layout";
 import WeatherFooter from "@/components/Weather/WeatherFooter";
 
 import TabBar from "./TabBar";
-import { screenOf, showsWeather, tabOf } from "./tabs";
+import { showsWeather, tabOf } from "./tabs";
 
 /** All that is pinned: the weather's source, where there is weather, and the tab bar. */
-const Foot = () => {
+const Foot = ({ screen }) => {
     const { bottom } = useSafeAreaInsets();
-    const screen = screenOf(usePathname());
     // Locations belongs to whichever tab it was opened from.
     const [lastTab, setLastTab] = useState(tabOf(screen));
     const tab = tabOf(screen) ?? lastTab;

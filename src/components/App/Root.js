@@ -1,16 +1,26 @@
-import * as SplashScreen from "expo-splash-screen";
 import { Provider } from "react-redux";
 
+import useIsReady from "@/hooks/useIsReady";
 import { getStore } from "@/runtime/store";
 
-import Launch from "./Launch";
+import Navigator from "./Navigator";
+import RoutedFrame from "./RoutedFrame";
+import Toast from "./Toast";
+import Upkeep from "./Upkeep";
 
-SplashScreen.preventAutoHideAsync();
-
-const Root = () => (
-    <Provider store={getStore()}>
-        <Launch />
-    </Provider>
-);
+const Root = () => {
+    // The router corrects the address of a protected route only if the navigator comes
+    // after its own first render.
+    if (!useIsReady()) return null;
+    return (
+        <Provider store={getStore()}>
+            <RoutedFrame>
+                <Navigator />
+                <Toast />
+            </RoutedFrame>
+            <Upkeep />
+        </Provider>
+    );
+};
 
 export default Root;

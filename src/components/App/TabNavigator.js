@@ -1,12 +1,13 @@
 import { useNavigation } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "react-redux";
 
 import { selectOpeningDay } from "@/hooks/useOpeningDay";
 
 import Backdrop from "./Backdrop";
 import KeptScreen from "./KeptScreen";
+import loadLaterScreens from "./loadLaterScreens";
 import { screenOf, tabOf } from "./tabs";
 import useIsSettled from "./useIsSettled";
 
@@ -30,8 +31,11 @@ const TabNavigator = () => {
         const screen = screenOf(state?.routes[0].name ?? params?.screen ?? name);
         return tabOf(screen) ?? selectOpeningDay(store.getState(), Date.now());
     });
-    // The other tabs are prepared while the first is being read.
+    // The other screens are prepared while the first is being read.
     const lazy = !useIsSettled();
+    useEffect(() => {
+        if (!lazy) loadLaterScreens();
+    }, [lazy]);
     return (
         <Tabs
             initialRouteName={firstTab}
