@@ -1,3 +1,4 @@
+import { useNavigationContainerRef } from "expo-router";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
@@ -8,15 +9,23 @@ import useIsCramped from "@/hooks/useIsCramped";
 import { openTab } from "@/utils/links";
 import { colors, sizes } from "@/utils/theme";
 
+import { isTab } from "./tabs";
+
 const Tab = ({ name, icon, title, isActive }) => {
     const isCramped = useIsCramped();
     const color = isActive ? colors.sun : colors.idle;
+    const navigation = useNavigationContainerRef();
+    const open = () => {
+        // Between tabs nothing has to close, and a name is quicker to follow than an address.
+        if (isTab(navigation.getCurrentRoute().name)) navigation.navigate(name);
+        else openTab(`/${name}`);
+    };
     return (
         <Touchable
             role="tab"
             aria-selected={isActive}
             testID={`tab-${name}`}
-            onPress={() => openTab(`/${name}`)}
+            onPress={open}
             style={[styles.tab, isCramped && styles.half]}
         >
             <Icon name={icon} size={21} color={color} />
