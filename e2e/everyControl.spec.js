@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { driveApp } from "./support/app";
 import { startClock } from "./support/clock";
 import { allowLocation } from "./support/device";
+import { IN_FRONT } from "./support/inFront.mjs";
 import { SEOUL } from "./support/places";
 import { SCREENS } from "./support/screens";
 import { readStored, seedStorage } from "./support/storage";
@@ -11,7 +12,7 @@ import { expect, test } from "./support/test";
 import { JULY_MORNING, eventfulDay } from "./support/tours";
 
 const SEED = 7;
-const CONTROLS = "[role=button], [role=radio], [role=switch], [role=slider]";
+const CONTROLS = `:is([role=button], [role=radio], [role=switch], [role=slider])${IN_FRONT}`;
 const MEANT_TO_REPEAT = /^hour$|-(earlier|later)$/;
 const RECORDS = ["settings", "places", "entitlement", "purchases"];
 const UUID = /[\da-f-]{36}/g;

@@ -1,5 +1,7 @@
 import axe from "axe-core";
 
+import { IN_FRONT } from "./inFront.mjs";
+
 const TARGETS = `a, input, button,
     [role=button], [role=tab], [role=radio], [role=switch], [role=slider]`;
 const THUMB = 44;
@@ -27,7 +29,7 @@ export const axeFaults = async (page) => {
 };
 
 export const smallTargets = (page) =>
-    page.locator(TARGETS).evaluateAll(
+    page.locator(`:is(${TARGETS})${IN_FRONT}`).evaluateAll(
         (targets, thumb) =>
             targets.flatMap((target) => {
                 const { offsetWidth: width, offsetHeight: height } = target;

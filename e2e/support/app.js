@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import { IN_FRONT } from "./inFront.mjs";
 import { onboarded, seedStorage } from "./storage";
 
 /** The sorted ids of the items that `locator` holds. */
@@ -21,7 +22,8 @@ export const HEAVY_COAT = ["heavyCoat", "knit", "warmTrousers"];
 
 /** What a user does with the app, and sees in it. */
 export function driveApp(page, clock) {
-    const get = (testId) => page.getByTestId(testId);
+    const inFront = (locator) => locator.and(page.locator(IN_FRONT));
+    const get = (testId) => inFront(page.getByTestId(testId));
     const button = (name) => page.getByRole("button", { name, exact: true });
     const app = {
         get,
@@ -64,7 +66,7 @@ export function driveApp(page, clock) {
         },
         expectOutfit: (ids) => expectItems(get("outfit"), ids),
         expectRoute: (path) => expect(page).toHaveURL(path),
-        expectText: (text) => expect(page.getByText(text).first()).toBeVisible()
+        expectText: (text) => expect(inFront(page.getByText(text)).first()).toBeVisible()
     };
     return app;
 }

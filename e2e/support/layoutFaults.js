@@ -1,5 +1,7 @@
+import { IN_FRONT } from "./inFront.mjs";
+
 // Runs in the page, so it can use nothing from outside itself.
-function findLayoutFaults() {
+function findLayoutFaults(inFront) {
     const SLACK = 1.5;
     const faults = new Set();
     const scrolls = (overflow) => overflow === "auto" || overflow === "scroll";
@@ -53,6 +55,7 @@ function findLayoutFaults() {
     );
     while (walker.nextNode()) {
         const node = walker.currentNode;
+        if (!node.parentElement.matches(inFront)) continue;
         const name = JSON.stringify(node.data);
         const boxes = boxesAround(node.parentElement);
         // Spaces are left out: those at the end of a line hang over its edge.
@@ -77,4 +80,4 @@ function findLayoutFaults() {
 }
 
 /** A sentence for each text that is clipped, broken, overlapping or off the screen. */
-export const layoutFaults = (page) => page.evaluate(findLayoutFaults);
+export const layoutFaults = (page) => page.evaluate(findLayoutFaults, IN_FRONT);

@@ -7,6 +7,9 @@ import { startClock } from "./clock";
 import { createProvider } from "./provider";
 import { serveFolder } from "./webBuild.mjs";
 
+// Chromium's hint whenever anything, axe too, measures a covered screen.
+const COVERED_HINT = "Rendering was performed in a subtree hidden by content-visibility.";
+
 const isAboutSpoiledRequest = (message, provider) =>
     message.text().startsWith("Failed to load resource") &&
     [...provider.spoiled].some((url) => message.location().url.endsWith(url));
@@ -40,6 +43,7 @@ export const test = base.extend({
             const heard = [];
             page.on("console", (message) => {
                 if (isStagedFailure(message.text())) return;
+                if (message.text().startsWith(COVERED_HINT)) return;
                 if (!isAboutSpoiledRequest(message, provider))
                     heard.push(`${message.type()}: ${message.text()}`);
             });

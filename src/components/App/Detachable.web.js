@@ -1,45 +1,39 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { createPortal } from "react-dom";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import layout from "@/components/Common/layout";
 
 const createHolder = () => {
     const element = document.createElement("div");
     element.style.display = "contents";
-
-    // A browser forgets how far an element was scrolled once it leaves the page.
-    const offsets = new Map();
-    const noteOffset = ({ target }) =>
-        offsets.set(target, {
-            scrollLeft: target.scrollLeft,
-            scrollTop: target.scrollTop
-        });
-    element.addEventListener("scroll", noteOffset, { capture: true });
-
-    const attachTo = (parent) => {
-        parent.append(element);
-        for (const [scroller, offset] of offsets) {
-            if (scroller.isConnected) Object.assign(scroller, offset);
-            else offsets.delete(scroller);
-        }
+    const attach = (parent) => {
+        if (!element.parentNode) parent?.append(element);
     };
-    return { element, ref: (parent) => void (parent && attachTo(parent)) };
+    return { element, attach };
 };
 
 /**
- * In a browser the navigators leave a covered screen in the page, where the keyboard and
- * "Find" still reach it. This takes it out, with its state, until it is in front again.
+ * In a browser the navigators leave a covered screen where the eye, the keyboard and
+ * "Find" still reach it. Here it joins the page when first shown, and is hidden when covered.
  */
 const Detachable = ({ children }) => {
-    const [{ element, ref }] = useState(createHolder);
+    const [{ element, attach }] = useState(createHolder);
+    const state = useIsFocused()
+        ? { ref: attach, style: layout.fill }
+        : { testID: "covered", style: [layout.fill, styles.covered] };
     return (
         <>
-            {useIsFocused() && <View ref={ref} style={layout.fill} />}
+            <View {...state} />
             {createPortal(children, element)}
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    // Safari before 18 knows only the second.
+    covered: { contentVisibility: "hidden", opacity: 0 }
+});
 
 export default Detachable;
