@@ -65,6 +65,7 @@ test("after Forecast, a day and Today, the page holds the four tabs alone", asyn
     await app.expectRoute("/today");
     for (const testId of ["outfit", "tab-today", "attribution", "ad"])
         await expect(app.get(testId)).toHaveCount(1);
+    await expect(app.get(/^(day-row|unit-C)$/)).toHaveCount(0);
     for (const [testId, count] of Object.entries({ covered: 3, outfit: 2, "day-row": 5 }))
         await expect(page.getByTestId(testId)).toHaveCount(count);
 
